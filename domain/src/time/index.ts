@@ -1,0 +1,3 @@
+export * from './buildZone';
+export * from './calendar';
+export * from './zone';
