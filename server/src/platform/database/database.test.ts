@@ -66,3 +66,21 @@ test('listeners hear their own channel, and only what was committed', async () =
 
   await expect.poll(() => heard, { timeout: 30_000 }).toEqual(['in a transaction', 'alone']);
 });
+
+test.runIf(process.env.TEST_DATABASE_URL)('carries on after PostgreSQL drops every connection', async () => {
+  const [onPayload, onGap] = [vi.fn(), vi.fn()];
+  await database.listen('drops', onPayload, onGap);
+  await Promise.all([find('a'), find('b'), find('c')]);
+
+  const interrupted = db.transaction().execute(async (tx) => {
+    await sql`
+      select pg_terminate_backend(pid, 30000) from pg_stat_activity
+      where datname = current_database() and pid <> pg_backend_pid()`.execute(db);
+    await sql`select 1`.execute(tx);
+  });
+
+  await expect(interrupted).rejects.toThrow();
+  await expect.poll(() => onGap, { timeout: 30_000 }).toHaveBeenCalledOnce();
+  await sql`select pg_notify('drops', 'back')`.execute(db);
+  await expect.poll(() => onPayload, { timeout: 30_000 }).toHaveBeenCalledExactlyOnceWith('back');
+});

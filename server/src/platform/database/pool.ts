@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresDialectConfig } from 'kysely';
 import pg from 'pg';
 import type { Db } from './tables';
 
@@ -13,10 +13,10 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(BIGINT_ARRAY, (text) => parseBigints(text).map(Number));
 
 /** Both engines are reached through node-postgres, so values are written and read alike on each. */
-export function connect(config: pg.PoolConfig): Db {
+export function connect(config: pg.PoolConfig, hooks?: Omit<PostgresDialectConfig, 'pool'>): Db {
   const pool = new pg.Pool({ types, connectionTimeoutMillis: CONNECTION_WAIT_MS, ...config });
   // An unheard error event ends the process. The pool drops a broken connection, and its query rejects.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool, ...hooks }) });
 }
