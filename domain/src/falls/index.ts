@@ -1,0 +1,6 @@
+export * from './detect';
+export * from './features';
+export * from './gate';
+export * from './model';
+export { interpolator } from './motion';
+export * from './recording';
