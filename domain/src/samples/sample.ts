@@ -87,8 +87,17 @@ function checkSample({ type, value, value2, at, endAt }: Sample, context: z.Refi
 /** A sample in memory and in storage, with instants in milliseconds. */
 export const sampleSchema = fieldsSchema.superRefine(checkSample);
 
-const isoInstantSchema = z.iso
-  .datetime({ offset: true, error: 'samples.errors.instant' })
+// Databases and Python write a space for the T, and leave the colon out of the offset or the seconds off the time.
+const toStrictIso = (text: string): string =>
+  text
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+const isoInstantSchema = z
+  .string('samples.errors.instant')
+  .transform(toStrictIso)
+  .pipe(z.iso.datetime({ offset: true, error: 'samples.errors.instant' }))
   .transform((text) => Date.parse(text))
   .pipe(instantSchema);
 
