@@ -1,10 +1,10 @@
-import { groupBy, mapValues, omit, sortBy, uniq } from 'lodash-es';
+import { groupBy, mapValues, pick, sortBy, uniq } from 'lodash-es';
 import type { LocalDate, Zone } from '../time';
 import { isReading } from './plausible';
 import type { Sample, SampleType } from './sample';
 import { sleepByDate } from './sleep';
 import { stepsByDate } from './steps';
-import type { ActivityDay, Day, Reading, VitalsDay, VitalType } from './summary';
+import { vitalTypeSchema, type ActivityDay, type Day, type Reading, type VitalsDay, type VitalType } from './summary';
 import { dateOfReading, overnightOf, summariseVital } from './vitals';
 
 /** These types together decide a date's sleep and overnight figures, so they are summarised together. */
@@ -24,7 +24,7 @@ export function summariseDays(samples: readonly Sample[], zone: Zone): (Activity
   const byType = groupBy(samples.filter(isReading), 'type');
   const steps = stepsByDate(byType.steps ?? [], zone);
   const sleep = sleepByDate(byType.sleepStage ?? [], zone);
-  const readings = mapValues(omit(byType, 'steps', 'sleepStage'), distinctInOrder);
+  const readings = mapValues(pick(byType, vitalTypeSchema.options), distinctInOrder);
   const byDate = groupBy(Object.values(readings).flat(), (reading) => dateOfReading(reading, zone));
   return uniq([...steps.keys(), ...sleep.keys(), ...Object.keys(byDate)])
     .sort()

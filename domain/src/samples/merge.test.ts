@@ -30,3 +30,10 @@ it('replaces a sample that its source has corrected', () => {
   const corrected = { ...fromDevice, value: 110 };
   expect(mergeSamples([fromDevice], [corrected])).toEqual({ samples: [corrected], added: [corrected] });
 });
+
+it('lets a later file complete a night, but not an earlier one cut it short', () => {
+  const partial = { ...measured('cpapAhi', '1 12:00', 2, 'ResMed'), value2: 90, sourceId: 'night', importId: 'first' };
+  const whole = { ...partial, value2: 420, importId: 'second' };
+  expect(mergeSamples([partial], [whole])).toEqual({ samples: [whole], added: [whole] });
+  expect(mergeSamples([whole], [partial])).toEqual({ samples: [whole], added: [] });
+});

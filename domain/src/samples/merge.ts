@@ -46,7 +46,9 @@ export function mergeSamples(
   for (const sample of incoming) {
     const earlier = sample.sourceId ? byOwnId.get(ownIdOf(sample)) : undefined;
     const same = earlier ?? byContent.get(contentOf(sample)) ?? takeTwin(sample);
-    if (same && sample.importId) continue;
+    // A later CPAP card completes a night that an earlier one cut short, and never the other way round.
+    const completes = earlier && (sample.value2 ?? 0) > (earlier.value2 ?? 0);
+    if (same && sample.importId && !completes) continue;
     if (same) byContent.delete(contentOf(same));
     if (!same || (earlier && contentOf(earlier) !== contentOf(sample))) added.push(sample);
     byContent.set(contentOf(sample), sample);

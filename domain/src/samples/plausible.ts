@@ -13,6 +13,7 @@ export const PLAUSIBLE: Record<SampleType, readonly [least: number, most: number
   steps: [0.1, 200_000],
   sleepStage: [0, 5],
   cpapAhi: [0, 200],
+  cpapEvent: [0, 4],
   ecg: [0, 350],
   vo2: [5, 100],
   walkingSpeed: [0.05, 4],

@@ -14,6 +14,7 @@ export const sampleTypeSchema = z.enum(
     'steps',
     'sleepStage',
     'cpapAhi',
+    'cpapEvent',
     'ecg',
     'vo2',
     'walkingSpeed',

@@ -32,7 +32,7 @@ export const activityDaySchema = z.object({
 });
 export type ActivityDay = z.infer<typeof activityDaySchema>;
 
-export const vitalTypeSchema = sampleTypeSchema.exclude(['steps', 'sleepStage']);
+export const vitalTypeSchema = sampleTypeSchema.exclude(['steps', 'sleepStage', 'cpapEvent']);
 export type VitalType = z.infer<typeof vitalTypeSchema>;
 
 const readingSchema = z.object({

@@ -13,6 +13,7 @@ export const UNIT_OF = {
   steps: 'steps',
   sleepStage: 'stage',
   cpapAhi: '/h',
+  cpapEvent: 'kind',
   ecg: 'bpm',
   vo2: 'mL/kg/min',
   walkingSpeed: 'm/s',
