@@ -1,0 +1,29 @@
+import { accounts } from './accounts';
+import { alerts } from './alerts';
+import { briefing } from './briefing';
+import { common } from './common';
+import { consent } from './consent';
+import { doses } from './doses';
+import { errors } from './errors';
+import { imports } from './imports';
+import { meals } from './meals';
+import { shell } from './shell';
+import { team } from './team';
+import { watch } from './watch';
+import { wellness } from './wellness';
+
+export const en = {
+  accounts,
+  alerts,
+  briefing,
+  common,
+  consent,
+  doses,
+  errors,
+  imports,
+  meals,
+  shell,
+  team,
+  watch,
+  wellness,
+};

@@ -1,0 +1,14 @@
+import type { Routes } from '../types';
+import { Unbuilt } from '../Unbuilt';
+
+declare global {
+  interface RouteParams {
+    Privacy: undefined;
+    PrivacyPolicy: undefined;
+  }
+}
+
+export const consentRoutes = {
+  Privacy: { screen: Unbuilt, path: 'privacy' },
+  PrivacyPolicy: { screen: Unbuilt, path: 'privacy-policy', access: 'anyone' },
+} satisfies Routes;
