@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HealthCareTracking</string>
+    <string name="app_name">Health Care Tracking</string>
 </resources>
