@@ -4,7 +4,7 @@ import { cell, type Row } from './table';
 /** What a cell should hold. Outside its range, a value is in another unit or column. */
 export type Quantity = { name: string; min: number; max: number };
 
-const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?\d+(\.\d*)?(e[+-]?\d+)?$/i;
 
 /** Reads a decimal point or comma, and gives NaN for anything else. No reading is large enough to group thousands. */
 function parseNumber(text: string): number {

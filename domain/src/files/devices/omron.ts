@@ -1,4 +1,4 @@
-import { memoize, minBy, takeWhile } from 'lodash-es';
+import { memoize, takeWhile } from 'lodash-es';
 import { zoneNameSchema } from '../../time';
 import { readMoments, type TimeSource } from '../csv/moments';
 import { cell, columnsMatching, findColumn, refuseIfCutOff, type CsvFormat, type Row } from '../csv/table';
@@ -44,8 +44,8 @@ export const omron: CsvFormat = {
     const diastolic = findColumn(header, /^(diast|dia\b|最低)/, inUsualPlaces ? 3 : -1);
     if (systolic < 0 || diastolic < 0 || pressures.length < 2) return undefined;
     // The irregular-heartbeat column is named like the pulse, but stands further from the pressures.
-    const nearestPulse = minBy(columnsMatching(header, PULSE_TITLE), (column) => Math.abs(column - diastolic));
-    const pulse = inUsualPlaces ? 4 : (nearestPulse ?? -1);
+    const nextToPressures = columnsMatching(header, PULSE_TITLE).find((column) => Math.abs(column - diastolic) === 1);
+    const pulse = nextToPressures ?? (inUsualPlaces ? 4 : findColumn(header, PULSE_TITLE));
     const date = findColumn(header, /\b(dat(e|um|a|o)|fecha)\b|測定日/, 0);
 
     return (table, context) => {
