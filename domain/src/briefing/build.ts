@@ -4,9 +4,10 @@ import type { Medicine } from '../doses';
 import type { Meal, WaterLog } from '../meals';
 import { joinDays, type ActivityDay, type VitalsDay } from '../samples';
 import type { Appointment } from '../timeline/kinds';
+import type { Coverage } from '../watch';
 import { bodyFacts, type Morning } from './bodyFacts';
-import { appointmentFacts, doseFacts, mealFacts } from './careFacts';
-import type { Briefing, Topic } from './facts';
+import { appointmentFacts, coverFacts, doseFacts, mealFacts } from './careFacts';
+import { factsAbout, type Briefing, type Fact, type Topic } from './facts';
 
 export type BriefingSources = {
   activityDays?: readonly ActivityDay[];
@@ -15,6 +16,7 @@ export type BriefingSources = {
   meals?: readonly Meal[];
   waterLogs?: readonly WaterLog[];
   appointments?: readonly Appointment[];
+  coverage?: Coverage;
 };
 
 export type Reader = {
@@ -42,10 +44,12 @@ export const SECTION_OF: Record<Topic, Section> = {
   dosesToday: 'today',
   refill: 'today',
   appointment: 'today',
+  cover: 'today',
   missing: 'gaps',
   learning: 'gaps',
 };
 const TOPICS = Object.keys(SECTION_OF);
+const inReadingOrder = (facts: Fact[]): Fact[] => sortBy(facts, ({ topic }) => TOPICS.indexOf(topic));
 
 /**
  * One morning's facts for one reader, or nothing when there is nothing to say. What the reader may not see is dropped
@@ -64,7 +68,19 @@ export function buildBriefing(
     ...doseFacts(seen('viewMeds', sources.medicines), morning),
     ...mealFacts({ meals: seen('viewMeals', sources.meals), waterLogs: seen('viewMeals', sources.waterLogs) }, morning),
     ...appointmentFacts(seen('viewAppointments', sources.appointments), morning),
+    ...(typeof standing !== 'string' && standing.receiveAlerts ? coverFacts(sources.coverage, morning) : []),
   ];
   if (facts.length === 0) return undefined;
-  return { date: morning.date, generatedAt: morning.now, facts: sortBy(facts, ({ topic }) => TOPICS.indexOf(topic)) };
+  return { date: morning.date, generatedAt: morning.now, facts: inReadingOrder(facts) };
+}
+
+/** A past morning's briefing after late data. Refills and "as of" times belong to that morning, so they stay as said. */
+export function withLateData(kept: Briefing | undefined, rebuilt: Briefing): Briefing {
+  const stillMissing = factsAbout(rebuilt.facts, 'missing').map(({ metric }) => metric);
+  const facts = [
+    ...rebuilt.facts.filter(({ topic }) => topic !== 'refill' && topic !== 'missing'),
+    ...factsAbout(kept?.facts ?? [], 'refill'),
+    ...factsAbout((kept ?? rebuilt).facts, 'missing').filter(({ metric }) => stillMissing.includes(metric)),
+  ];
+  return facts.length > 0 ? { ...rebuilt, facts: inReadingOrder(facts) } : rebuilt;
 }

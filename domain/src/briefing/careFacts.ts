@@ -1,8 +1,9 @@
 import { compact, sortBy } from 'lodash-es';
 import { dosesOn, refillsDue, type Dose, type DoseStatus, type Medicine } from '../doses';
 import { totalsOfDay, type Meal, type WaterLog } from '../meals';
-import { addDays, clockTimeOf, daysBetween, localDateOf } from '../time';
+import { addDays, clockTimeOf, daysBetween, HOUR, localDateOf } from '../time';
 import type { Appointment } from '../timeline/kinds';
+import { coverAt, isPaused, lastDay, timeCovered, type Coverage } from '../watch';
 import type { Morning } from './bodyFacts';
 import type { Fact } from './facts';
 
@@ -43,3 +44,16 @@ export const appointmentFacts = (appointments: readonly Appointment[], { date, z
     const from = clockTimeOf(zone, startsAt);
     return daysAhead === 0 || daysAhead === 1 ? { topic: 'appointment', title, from, tomorrow: daysAhead === 1 } : [];
   });
+
+export function coverFacts(coverage: Coverage | undefined, { now }: Morning): Fact[] {
+  const { state, watch } = coverAt(coverage, now, true);
+  if (!coverage || state === 'noWatch' || state === 'noRecipient') return [];
+  return [
+    {
+      topic: 'cover',
+      state: state !== 'covered' && isPaused(coverage, now) ? 'paused' : state,
+      hours: Math.round(timeCovered(lastDay(coverage, now)) / HOUR),
+      ...(watch?.platform === 'simulator' && { simulator: true }),
+    },
+  ];
+}

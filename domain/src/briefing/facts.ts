@@ -19,6 +19,8 @@ const comparisonSchema = z.object({
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
+const coverStateSchema = z.enum(['covered', 'paused', 'permission', 'offWrist', 'charging', 'battery', 'silent']);
+
 const measured = { value: z.number(), comparison: comparisonSchema.optional() };
 const clockSpan = { from: clockTimeSchema, to: clockTimeSchema };
 const about = <Topic extends string, Shape extends z.ZodRawShape>(topic: Topic, shape: Shape) =>
@@ -42,6 +44,8 @@ export const factSchema = z.discriminatedUnion('topic', [
   about('dosesToday', { planned: z.number(), from: clockTimeSchema }),
   about('refill', { medicine: z.string(), daysLeft: z.number().optional() }),
   about('appointment', { title: z.string(), from: clockTimeSchema, tomorrow: z.boolean() }),
+  /** For members who receive alerts: what the safety watch is doing, and for how many of the last 24 hours it was on. */
+  about('cover', { state: coverStateSchema, hours: z.number(), simulator: z.boolean().optional() }),
   about('missing', { metric: briefedMetricSchema, asOf: clockTimeSchema }),
   about('learning', { nightsLeft: z.number() }),
 ]);

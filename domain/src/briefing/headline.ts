@@ -45,6 +45,10 @@ function offerOf(fact: Fact): Offer {
     case 'water':
     case 'meals':
       return [10, fact.topic];
+    case 'cover':
+      if (fact.simulator) return [1, 'quiet'];
+      if (fact.state === 'covered') return [12, 'covered', 'good'];
+      return fact.state === 'charging' || fact.state === 'paused' ? [1, 'quiet'] : [95, 'uncovered', 'notice'];
     case 'missing':
       return [2.5, 'missing'];
     default:

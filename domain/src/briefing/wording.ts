@@ -15,7 +15,8 @@ export type Voice = {
 };
 
 export type Sentence = { section: Section; text: string; fact: Fact };
-export type Worded = { headline: string; tone: Tone; sentences: Sentence[] };
+/** `lead` is the fact that the headline tells. */
+export type Worded = { headline: string; tone: Tone; lead: Fact; sentences: Sentence[] };
 
 /** Headlines that come up day after day have this many wordings, taken in turn. */
 const WORDINGS: Record<string, number> = {
@@ -79,6 +80,7 @@ function valuesOf(fact: Fact, voice: Voice): Values {
     ...('to' in fact && { to: clock(fact.to) }),
     ...('asOf' in fact && { asOf: clock(fact.asOf) }),
     ...('taken' in fact && { taken: fact.taken, planned: fact.planned, skipped: fact.skipped }),
+    ...('hours' in fact && { covered: voice.t('hours', { count: fact.hours }) }),
     ...('title' in fact && { title: fact.title }),
     ...('medicine' in fact && { medicine: fact.medicine }),
     ...('metrics' in fact && {
@@ -111,6 +113,8 @@ function templateOf(fact: Fact): string {
       return fact.daysLeft === undefined ? 'refillUndated' : 'refill';
     case 'appointment':
       return fact.tomorrow ? 'appointmentTomorrow' : 'appointment';
+    case 'cover':
+      return `cover.${fact.simulator ? 'simulator' : fact.state}`;
     case 'missing':
       return `missing.${fact.metric}`;
     default:
@@ -125,6 +129,7 @@ export function wordBriefing({ date, facts }: Briefing, voice: Voice): Worded {
   return {
     headline: voice.t(`headline.${key}${turn}`, valuesOf(lead, voice)),
     tone,
+    lead,
     sentences: facts.map((fact) => ({
       section: SECTION_OF[fact.topic],
       text: voice.t(`sentence.${templateOf(fact)}`, valuesOf(fact, voice)),
@@ -142,6 +147,7 @@ const ESSENTIALS: Topic[] = [
   'dosesToday',
   'refill',
   'appointment',
+  'cover',
 ];
 
 /** Care mode's version: the night, medicines and appointments, or the first two sentences when there are none. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Permission } from '../access';
 import { DAY, instantSchema } from '../time';
 
 export const sampleTypeSchema = z.enum(
@@ -24,6 +25,10 @@ export const sampleTypeSchema = z.enum(
 );
 export type SampleType = z.infer<typeof sampleTypeSchema>;
 export const SAMPLE_TYPES: SampleType[] = sampleTypeSchema.options;
+
+/** What a member needs in order to see samples of a type. */
+export const permissionFor = (type: SampleType): Permission =>
+  type === 'steps' || type === 'sleepStage' ? 'viewActivity' : 'viewVitals';
 
 /** The values of a `sleepStage` sample. */
 export const STAGE = { inBed: 0, asleep: 1, awake: 2, light: 3, deep: 4, rem: 5 } as const;
