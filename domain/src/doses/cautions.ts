@@ -57,3 +57,10 @@ export function recentUse(medicine: Medicine, now: Instant): RecentUse {
   const lastDay = taken.filter(({ at }) => now - at < DAY);
   return { last: maxBy(taken, 'at'), doses: lastDay.length, quantity: sumBy(lastDay, 'quantity') };
 }
+
+/** The past week's doses that were logged twice and not explained, and those found in the last day to be double. */
+export const doubledDoses = (medicines: readonly Medicine[], now: Instant): Dose[] =>
+  dosesAround(medicines, now, 7, 1).filter(
+    ({ doubling, answers }) =>
+      doubling === 'unanswered' || (doubling === 'separate' && answers.some(({ at }) => now - at < DAY)),
+  );

@@ -1,7 +1,9 @@
 import { groupBy, minBy, partition, sortBy } from 'lodash-es';
+import { LOCAL_HISTORY } from '../records';
 import {
   addDays,
   datesBetween,
+  DAY,
   instantOf,
   localDateOf,
   MINUTE,
@@ -36,6 +38,9 @@ export type Dose = Intake & {
   /** Taken although it had been stopped, paused or taken off the schedule. */
   offSchedule: boolean;
 };
+
+/** How many past days a device holds whole. Before them, a taken dose would look missed. */
+export const HISTORY_DAYS = LOCAL_HISTORY / DAY - 2;
 
 /** Two people who log an as-needed dose this close together may mean the same one. */
 const SAME_OCCASION = 30 * MINUTE;
@@ -125,11 +130,14 @@ export const dosesAround = (medicines: readonly Medicine[], now: Instant, back: 
     'scheduledAt',
   );
 
-/** Today's doses, with last night's or tomorrow's while they are due, or were only just recorded. */
+/** Whether a scheduled dose is between its early window and being missed, recorded or not. */
+export const isOpen = ({ slot, opensAt, scheduledAt }: Dose, now: Instant): boolean =>
+  slot !== null && now >= opensAt && now < scheduledAt + MISSED_AFTER;
+
+/** Today's doses, with last night's or tomorrow's while they are open. */
 export const dosesToday = (medicines: readonly Medicine[], now: Instant): Dose[] =>
   dosesAround(medicines, now, 1, 1).filter(
-    ({ medicine, date, opensAt, scheduledAt }) =>
-      date === localDateOf(medicine.zone, now) || (now >= opensAt && now < scheduledAt + MISSED_AFTER),
+    (dose) => dose.date === localDateOf(dose.medicine.zone, now) || isOpen(dose, now),
   );
 
 /** The slots later than `after` that nobody has recorded yet, soonest first. */

@@ -3,6 +3,7 @@ export * from './doses';
 export * from './draft';
 export * from './events';
 export * from './medicine';
+export * from './missed';
 export * from './quantity';
 export * from './reminders';
 export * from './reports';

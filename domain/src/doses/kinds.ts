@@ -3,6 +3,7 @@ import {
   doseEventSchema,
   medicationChangeSchema,
   medicationSchema,
+  openDoseAlertsSchema,
   stockChangeSchema,
   supplyBalanceSchema,
 } from './schemas';
@@ -23,4 +24,12 @@ export const doseKinds = {
   doseEvent: defineKind({ ...report, route: 'dose-events', schema: doseEventSchema, datedAt: ({ at }) => at }),
   stockChange: defineKind({ ...report, route: 'stock-changes', schema: stockChangeSchema, datedAt: ({ at }) => at }),
   supplyBalance: defineKind({ ...shared, route: 'supply-balances', schema: supplyBalanceSchema, write: 'server' }),
+  openDoseAlerts: defineKind({
+    route: 'open-dose-alerts',
+    schema: openDoseAlertsSchema,
+    purpose: 'healthData',
+    read: 'owner',
+    write: 'server',
+    serverOnly: true,
+  }),
 };

@@ -31,8 +31,8 @@ export type Medicine = Pick<Logged<MedicationFields>, 'id' | 'ownerId' | 'name' 
   Schedule & {
     events: Partial<Record<LocalDate, Logged<DoseEvent>[]>>;
     stockChanges: Logged<StockChange>[];
-    openingSupply: number | null;
-    balance?: SupplyBalance;
+    /** Where counting starts: the server's latest balance, or else the supply that the medicine was added with. */
+    balance: SupplyBalance;
   };
 
 export const REGIMEN_FIELDS = regimenSchema.keyof().options;
@@ -41,8 +41,10 @@ export const REGIMEN_FIELDS = regimenSchema.keyof().options;
 const notAfterReceipt = <Dated extends Logged<{ at: Instant }>>(record: Dated): Dated =>
   record.at > record.receivedAt ? { ...record, at: record.receivedAt } : record;
 
+const addedAtOf = ({ addedAt, receivedAt }: Logged<MedicationFields>): Instant => Math.min(addedAt, receivedAt);
+
 function versionsOf(medication: Logged<MedicationFields>, changes: Logged<MedicationChange>[], zone: Zone): Version[] {
-  const addedAt = Math.min(medication.addedAt, medication.receivedAt);
+  const addedAt = addedAtOf(medication);
   const dated = changes.map((change) => ({
     ...change,
     since: Math.max(addedAt, change.at, change.from ? instantOf(zone, change.from) : 0),
@@ -67,8 +69,11 @@ export function medicinesOf(records: DoseRecords, zone: Zone): Medicine[] {
     versions: versionsOf(medication, changes[medication.id] ?? [], zone),
     events: groupBy(events[medication.id], 'date'),
     stockChanges: sortBy(stockChanges[medication.id], 'at', 'id'),
-    openingSupply: medication.supply,
-    balance: records.supplyBalance.find(({ id }) => id === medication.id),
+    balance: records.supplyBalance.find(({ id }) => id === medication.id) ?? {
+      asOf: addedAtOf(medication),
+      left: medication.supply,
+      needsRecount: false,
+    },
   }));
 }
 
@@ -95,3 +100,9 @@ export const phaseAt = (medicine: Medicine, at: Instant): Phase =>
   phaseOn(regimenAt(medicine, at), localDateOf(medicine.zone, at));
 
 export const isOver = (phase: Phase): boolean => phase === 'stopped' || phase === 'finished';
+
+/** The pause that is under way or still to come, if any. */
+export function pauseAhead(medicine: Medicine, now: Instant): Regimen['pause'] {
+  const { pause } = regimenAt(medicine, now);
+  return pause?.to && pause.to < localDateOf(medicine.zone, now) ? undefined : pause;
+}

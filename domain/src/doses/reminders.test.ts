@@ -3,21 +3,19 @@ import { planReminders } from '.';
 import { Cabinet, dateIn, march } from './testing';
 
 describe('the reminder plan', () => {
-  it('keeps the soonest 64 of twelve doses a day, grouped by slot, and marks the last', () => {
+  it('keeps the soonest 64 of twelve doses a day, grouped by slot', () => {
     const times = ['06:00', '09:00', '12:00', '15:00', '18:00', '21:00'];
     const cabinet = new Cabinet({ times });
     cabinet.add({ name: 'Metformin', times });
     const plan = planReminders(cabinet.medicines, march('07:00'), 64);
     expect(plan).toHaveLength(64);
-    expect(plan[0]).toEqual({ at: march('09:00'), count: 2, lastOfPlan: false });
-    expect(plan.filter(({ lastOfPlan }) => lastOfPlan)).toEqual([
-      { at: march('18:00', 12), count: 2, lastOfPlan: true },
-    ]);
+    expect(plan[0]).toEqual({ at: march('09:00'), count: 2 });
+    expect(plan.at(-1)).toEqual({ at: march('18:00', 12), count: 2 });
   });
 
-  it('ends with the course, without asking to open the app', () => {
-    const plan = planReminders(new Cabinet({ endDate: dateIn(3) }).medicines, march('07:00'), 2);
-    expect(plan.map(({ lastOfPlan }) => lastOfPlan)).toEqual([false, false]);
+  it('ends with the course', () => {
+    const plan = planReminders(new Cabinet({ endDate: dateIn(3) }).medicines, march('07:00'), 5);
+    expect(plan.map(({ at }) => at)).toEqual([march('08:00'), march('08:00', 3)]);
   });
 
   it('rings again after a pause, and never for an as-needed medicine', () => {

@@ -3,13 +3,8 @@ import type { Instant } from '../time';
 import { unrecordedAfter } from './doses';
 import type { Medicine } from './medicine';
 
-export type DoseReminder = {
-  at: Instant;
-  /** How many medicines fall at that moment. */
-  count: number;
-  /** More follow that did not fit, so this one asks the person to open the app. */
-  lastOfPlan: boolean;
-};
+/** `count` is how many medicines fall at that moment. */
+export type DoseReminder = { at: Instant; count: number };
 
 function soonest(medicine: Medicine, now: Instant, count: number): Instant[] {
   const instants: Instant[] = [];
@@ -17,13 +12,10 @@ function soonest(medicine: Medicine, now: Instant, count: number): Instant[] {
   return instants;
 }
 
-/** One reminder per moment at which doses fall, for the soonest `limit` of them. */
+/** One reminder per moment at which unrecorded doses fall, for the soonest `limit` of them. */
 export function planReminders(medicines: readonly Medicine[], now: Instant, limit: number): DoseReminder[] {
-  const counts = countBy(medicines.flatMap((medicine) => soonest(medicine, now, limit + 1)));
-  const instants = sortBy(Object.keys(counts).map(Number));
-  return instants.slice(0, limit).map((at, index) => ({
-    at,
-    count: counts[at]!,
-    lastOfPlan: index === limit - 1 && instants.length > limit,
-  }));
+  const counts = countBy(medicines.flatMap((medicine) => soonest(medicine, now, limit)));
+  return sortBy(Object.keys(counts).map(Number))
+    .slice(0, limit)
+    .map((at) => ({ at, count: counts[at]! }));
 }

@@ -140,3 +140,10 @@ export const supplyBalanceSchema = z.object({
   needsRecount: z.boolean(),
 });
 export type SupplyBalance = z.infer<typeof supplyBalanceSchema>;
+
+/** The alerts that the server has raised about medicines and not yet taken back. */
+export const openDoseAlertsSchema = z.object({
+  missed: z.array(z.object({ alertId: z.string(), scheduledAt: instantSchema })),
+  low: z.array(z.object({ alertId: z.string(), medicationId: recordIdSchema })),
+});
+export type OpenDoseAlerts = z.infer<typeof openDoseAlertsSchema>;

@@ -22,7 +22,7 @@ function move({ left, needsRecount }: Count, { action, amount }: Movement): Coun
 
 /** Replays what happened in the order that it happened, not the order in which it was synced. */
 function countBefore(medicine: Medicine, until: Instant): Count {
-  const { asOf = 0, left = medicine.openingSupply, needsRecount = false } = medicine.balance ?? {};
+  const { asOf, left, needsRecount } = medicine.balance;
   const firstDate = localDateOf(medicine.zone, asOf - BALANCE_OVERLAP);
   const taken = Object.keys(medicine.events)
     .filter((date) => date >= firstDate)
@@ -36,10 +36,8 @@ function countBefore(medicine: Medicine, until: Instant): Count {
 }
 
 /** Moves the medicine's balance forward to `asOf`. */
-export const balanceAt = (medicine: Medicine, asOf: Instant): SupplyBalance => ({
-  asOf,
-  ...countBefore(medicine, asOf),
-});
+export const balanceAt = (medicine: Medicine, asOf: Instant): SupplyBalance =>
+  asOf <= medicine.balance.asOf ? medicine.balance : { asOf, ...countBefore(medicine, asOf) };
 
 export type Supply = {
   left: number;
