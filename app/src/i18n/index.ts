@@ -22,7 +22,7 @@ export const { t } = i18next;
 
 /** Translates a key that is only known at run time, such as a schema's or the server's message. */
 export const translateKey = (key: string | undefined, fallback: TextKey = 'errors.unexpected'): string =>
-  t(key && i18next.exists(key) ? (key as TextKey) : fallback);
+  t(key && i18next.exists(key, { returnObjects: false }) ? (key as TextKey) : fallback);
 
 /** Words for anything thrown. An error whose message is a translation key speaks for itself. */
 export const describeError = (error: unknown): string =>

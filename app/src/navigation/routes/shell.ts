@@ -1,3 +1,5 @@
+import { HealthHub } from '../../screens/HealthHub';
+import { More } from '../../screens/More';
 import type { Routes } from '../types';
 import { Unbuilt } from '../Unbuilt';
 
@@ -11,7 +13,7 @@ declare global {
 
 export const shellRoutes = {
   Dashboard: { screen: Unbuilt, path: 'today' },
-  HealthHub: { screen: Unbuilt, path: 'health' },
-  More: { screen: Unbuilt, path: 'more' },
+  HealthHub: { screen: HealthHub, path: 'health' },
+  More: { screen: More, path: 'more' },
   Settings: { screen: Unbuilt, path: 'settings' },
 } satisfies Routes;

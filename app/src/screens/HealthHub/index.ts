@@ -1,0 +1,1 @@
+export { HealthHub } from './HealthHub';
