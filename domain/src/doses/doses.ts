@@ -53,13 +53,12 @@ function statusOf(place: Place, opensAt: Instant, reports: Report[], now: Instan
   return now >= opensAt ? 'due' : 'upcoming';
 }
 
-function doseAt(medicine: Medicine, place: Place, reports: Report[], answers: EventOf<'answer'>[], now: Instant): Dose {
+function doseAt(medicine: Medicine, place: Place, reports: Report[], allAnswers: EventOf<'answer'>[], now: Instant): Dose {
   const { date, slot, scheduledAt, regimen, withdrawnAt = Infinity } = place;
-  const intake = intakeOf(reports, answers);
-  const [first] = intake.taken;
+  const { taken, doubling, answers } = intakeOf(reports, allAnswers);
+  const [first] = taken;
   const opensAt = scheduledAt - regimen.earlyWindowMin * MINUTE;
   return {
-    ...intake,
     key: `${medicine.id}:${date}:${slot ?? reports[0]?.id}`,
     medicine,
     date,
@@ -71,9 +70,12 @@ function doseAt(medicine: Medicine, place: Place, reports: Report[], answers: Ev
     quantity: (first ?? regimen).quantity,
     instructions: regimen.instructions,
     reports,
+    taken,
+    doubling,
+    answers,
     late: Boolean(first && first.at >= scheduledAt + MISSED_AFTER),
     disputed: Boolean(first) && reports.some(({ action }) => action === 'skipped'),
-    offSchedule: intake.taken.some(({ at }) => at >= withdrawnAt || phaseAt(medicine, at) === 'stopped'),
+    offSchedule: taken.some(({ at }) => at >= withdrawnAt || phaseAt(medicine, at) === 'stopped'),
   };
 }
 

@@ -17,7 +17,7 @@ export type DoseRecords = {
   medicationChange: readonly Logged<MedicationChange>[];
   doseEvent: readonly Logged<DoseEvent>[];
   stockChange: readonly Logged<StockChange>[];
-  supplyBalance: readonly Logged<SupplyBalance>[];
+  supplyBalance: readonly (SupplyBalance & { id: string })[];
 };
 
 /** A regimen and when it came into force. `id` is that of the record that brought it. */

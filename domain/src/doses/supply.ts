@@ -1,4 +1,4 @@
-import { round, sortBy } from 'lodash-es';
+import { pick, round, sortBy } from 'lodash-es';
 import { DAY, localDateOf, type Instant, type LocalDate } from '../time';
 import { dosesOf, unrecordedAfter } from './doses';
 import { isOver, phaseAt, type Medicine } from './medicine';
@@ -37,7 +37,7 @@ function countBefore(medicine: Medicine, until: Instant): Count {
 
 /** Moves the medicine's balance forward to `asOf`. */
 export const balanceAt = (medicine: Medicine, asOf: Instant): SupplyBalance =>
-  asOf <= medicine.balance.asOf ? medicine.balance : { asOf, ...countBefore(medicine, asOf) };
+  asOf <= medicine.balance.asOf ? pick(medicine.balance, 'asOf', 'left', 'needsRecount') : { asOf, ...countBefore(medicine, asOf) };
 
 export type Supply = {
   left: number;
