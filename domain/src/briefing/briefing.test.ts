@@ -16,8 +16,8 @@ const strained = { ...ordinary, hr: 66, hrv: 28 };
 function sourcesOf(samples) {
   const days = summariseDays(samples, UTC);
   return {
-    activityDays: days.map(({ date, steps, sleep }) => ({ date, steps, sleep })),
-    vitalsDays: days.map(({ date, overnight, vitals }) => ({ date, overnight, vitals })),
+    activityDay: days.map(({ date, steps, sleep }) => ({ date, steps, sleep })),
+    vitalsDay: days.map(({ date, overnight, vitals }) => ({ date, overnight, vitals })),
   };
 }
 const briefingAfter = (days, reader = owner) => buildBriefing(sourcesOf(historyOf(TODAY, days)), morning, reader);
@@ -82,8 +82,8 @@ describe('a briefing', () => {
     cabinet.take(inNewYork('08:00', 1), { day: 1 });
     const sources = {
       medicines: cabinet.medicines,
-      waterLogs: [{ ml: 1250, at: inNewYork('12:00', 1) }],
-      appointments: [{ title: 'Dr <Lee> $t(hours) {{name}}', startsAt: inNewYork('10:30') }],
+      waterLog: [{ ml: 1250, at: inNewYork('12:00', 1) }],
+      appointment: [{ title: 'Dr <Lee> $t(hours) {{name}}', startsAt: inNewYork('10:30') }],
     };
     expect(englishText(buildBriefing(sources, { date: TODAY, now: inNewYork('07:00'), zone: NEW_YORK }, owner))).toBe(
       'Dr <Lee> $t(hours) {{name}} is today at 10:30. Yesterday’s doses: 1 taken and 1 not recorded. Water came to 1,250 ml. ' +
@@ -155,9 +155,9 @@ describe('on any history', () => {
     .map(({ settled, days, supply, ml, meals, hour }) => ({
       ...sourcesOf(historyOf(TODAY, [...ordinaryDays(settled), ...days])),
       medicines: supply ? new Cabinet({ supply }).medicines : [],
-      waterLogs: [{ ml, at: march('1 12:00') }],
-      meals: Array(meals).fill({ takenAt: march('1 12:00') }),
-      appointments: [{ title: 'Dentist', startsAt: march('2 00:00') + hour * 3_600_000 }],
+      waterLog: [{ ml, at: march('1 12:00') }],
+      meal: Array(meals).fill({ takenAt: march('1 12:00') }),
+      appointment: [{ title: 'Dentist', startsAt: march('2 00:00') + hour * 3_600_000 }],
     }));
   const permissions = fc.subarray(PERMISSIONS).map((granted) => only(...granted));
 
@@ -193,12 +193,12 @@ describe('on any history', () => {
 
   it('a member’s briefing does not change with what they may not see', () => {
     const needs = {
-      activityDays: 'viewActivity',
-      vitalsDays: 'viewVitals',
+      activityDay: 'viewActivity',
+      vitalsDay: 'viewVitals',
       medicines: 'viewMeds',
-      meals: 'viewMeals',
-      waterLogs: 'viewMeals',
-      appointments: 'viewAppointments',
+      meal: 'viewMeals',
+      waterLog: 'viewMeals',
+      appointment: 'viewAppointments',
     };
     fc.assert(
       fc.property(anySources, anySources, permissions, (sources, others, standing) => {

@@ -9,14 +9,15 @@ import { bodyFacts, type Morning } from './bodyFacts';
 import { appointmentFacts, coverFacts, doseFacts, mealFacts } from './careFacts';
 import { factsAbout, type Briefing, type Fact, type Topic } from './facts';
 
+/** The owner's records, by kind. */
 export type BriefingSources = {
-  activityDays?: readonly ActivityDay[];
-  vitalsDays?: readonly VitalsDay[];
+  activityDay?: readonly ActivityDay[];
+  vitalsDay?: readonly VitalsDay[];
   medicines?: readonly Medicine[];
-  meals?: readonly Meal[];
-  waterLogs?: readonly WaterLog[];
-  appointments?: readonly Appointment[];
-  coverage?: Coverage;
+  meal?: readonly Meal[];
+  waterLog?: readonly WaterLog[];
+  appointment?: readonly Appointment[];
+  coverage?: readonly Coverage[];
 };
 
 export type Reader = {
@@ -62,13 +63,13 @@ export function buildBriefing(
 ): Briefing | undefined {
   const seen = <Item>(permission: Permission, items: readonly Item[] = []): readonly Item[] =>
     meets(standing, [permission]) ? items : [];
-  const days = joinDays(seen('viewActivity', sources.activityDays), seen('viewVitals', sources.vitalsDays));
+  const days = joinDays(seen('viewActivity', sources.activityDay), seen('viewVitals', sources.vitalsDay));
   const facts = [
     ...bodyFacts(days, morning, compares),
     ...doseFacts(seen('viewMeds', sources.medicines), morning),
-    ...mealFacts({ meals: seen('viewMeals', sources.meals), waterLogs: seen('viewMeals', sources.waterLogs) }, morning),
-    ...appointmentFacts(seen('viewAppointments', sources.appointments), morning),
-    ...(typeof standing !== 'string' && standing.receiveAlerts ? coverFacts(sources.coverage, morning) : []),
+    ...mealFacts({ meals: seen('viewMeals', sources.meal), waterLogs: seen('viewMeals', sources.waterLog) }, morning),
+    ...appointmentFacts(seen('viewAppointments', sources.appointment), morning),
+    ...(typeof standing !== 'string' && standing.receiveAlerts ? coverFacts(sources.coverage?.[0], morning) : []),
   ];
   if (facts.length === 0) return undefined;
   return { date: morning.date, generatedAt: morning.now, facts: inReadingOrder(facts) };

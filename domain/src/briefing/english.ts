@@ -16,7 +16,8 @@ export const englishVoice = once((): Voice => {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  return { t: (key, values = {}) => translator.t(key, values), clock: (time) => time };
+  // The app narrows i18next's types to its own keys, which also reaches this file.
+  return { t: translator.t as unknown as Voice['t'], clock: (time) => time };
 });
 
 export const englishText = (briefing: Briefing | undefined): string =>

@@ -1,6 +1,6 @@
-import { groupBy, isEmpty, omitBy, sortBy } from 'lodash-es';
+import { flatMap, groupBy, sortBy } from 'lodash-es';
 import { z } from 'zod';
-import { localDateOf, localDateSchema, UTC, type Instant, type LocalDate } from '../time';
+import { localDateSchema, type LocalDate } from '../time';
 import { sampleTypeSchema, type Sample, type SampleType } from './sample';
 
 type Shared = Pick<Sample, 'source' | 'importId' | 'offsetMin'>;
@@ -24,16 +24,14 @@ export const sampleBlockSchema = z.object({
 });
 export type SampleBlock = z.infer<typeof sampleBlockSchema>;
 
-export const blockDateOf = (at: Instant): LocalDate => localDateOf(UTC, at);
-
 export const blockIdOf = (type: SampleType, date: LocalDate): string => `${type}:${date}`;
 
 export function toBlock(type: SampleType, date: LocalDate, samples: readonly Sample[]): SampleBlock {
   const midnight = Date.parse(date);
-  const toRow = ({ type: _type, source, importId, offsetMin, at, value, ...more }: Sample): Row => {
-    const rest = omitBy(more, (field) => field === undefined);
-    return isEmpty(rest) ? [at - midnight, value] : [at - midnight, value, rest];
-  };
+  const toRow = ({ at, value, value2, endAt, sourceId, limit, ecg }: Sample): Row =>
+    (value2 ?? endAt ?? sourceId ?? limit ?? ecg) === undefined
+      ? [at - midnight, value]
+      : [at - midnight, value, { value2, endAt, sourceId, limit, ecg }];
   const series = Object.values(
     groupBy(samples, ({ source, importId, offsetMin }) => `${importId} ${offsetMin} ${source}`),
   );
@@ -50,7 +48,7 @@ export function toBlock(type: SampleType, date: LocalDate, samples: readonly Sam
 /** A block's samples, oldest first. */
 export function samplesIn({ type, date, series }: SampleBlock): Sample[] {
   const midnight = Date.parse(date);
-  const samples = series.flatMap(({ rows, source, importId, offsetMin }) =>
+  const samples = flatMap(series, ({ rows, source, importId, offsetMin }) =>
     (rows as Row[]).map(([since, value, rest]) => ({
       type,
       value,

@@ -1,4 +1,4 @@
-import { groupBy, mapValues, pick, sortBy, uniq } from 'lodash-es';
+import { flatten, groupBy, mapValues, pick, sortBy, uniq } from 'lodash-es';
 import type { LocalDate, Zone } from '../time';
 import { isReading } from './plausible';
 import type { Sample, SampleType } from './sample';
@@ -25,7 +25,7 @@ export function summariseDays(samples: readonly Sample[], zone: Zone): (Activity
   const steps = stepsByDate(byType.steps ?? [], zone);
   const sleep = sleepByDate(byType.sleepStage ?? [], zone);
   const readings = mapValues(pick(byType, vitalTypeSchema.options), distinctInOrder);
-  const byDate = groupBy(Object.values(readings).flat(), (reading) => dateOfReading(reading, zone));
+  const byDate = groupBy(flatten(Object.values(readings)), (reading) => dateOfReading(reading, zone));
   return uniq([...steps.keys(), ...sleep.keys(), ...Object.keys(byDate)])
     .sort()
     .map((date) => ({

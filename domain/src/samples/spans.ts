@@ -1,5 +1,5 @@
-import { groupBy, orderBy, sortBy, sumBy } from 'lodash-es';
-import type { Instant, Zone } from '../time';
+import { groupBy, memoize, orderBy, sortBy, sumBy } from 'lodash-es';
+import { DAY, localDateOf, UTC, type Instant, type LocalDate, type Zone } from '../time';
 import type { Sample } from './sample';
 
 export type Span = { from: Instant; to: Instant };
@@ -9,6 +9,11 @@ export const spanOf = ({ at, endAt = at }: Sample): Span => ({ from: at, to: end
 /** The clock that a sample was measured by: its own offset when it has one, else the owner's zone. */
 export const zoneOfSample = ({ offsetMin }: Pick<Sample, 'offsetMin'>, zone: Zone): Zone =>
   offsetMin === undefined ? zone : { name: zone.name, offsets: [{ since: 0, minutes: offsetMin }] };
+
+// A night of blood oxygen has 30,000 readings, too many to format a date for each.
+const dateOfDayNumber = memoize((day: number): LocalDate => localDateOf(UTC, day * DAY));
+
+export const utcDateOf = (at: Instant): LocalDate => dateOfDayNumber(Math.floor(at / DAY));
 
 export type Chain<Item> = Span & { items: Item[] };
 

@@ -27,8 +27,8 @@ export type Sleep = z.infer<typeof sleepSchema>;
 export const activityDaySchema = z.object({
   date: localDateSchema,
   /** `until` is the end of the last count, so a total can be shown "as of" then. */
-  steps: z.object({ count: z.number(), until: instantSchema }).optional(),
-  sleep: sleepSchema.optional(),
+  steps: z.object({ count: z.number(), until: instantSchema }).nullish(),
+  sleep: sleepSchema.nullish(),
 });
 export type ActivityDay = z.infer<typeof activityDaySchema>;
 

@@ -1,7 +1,7 @@
 import { groupBy, meanBy, orderBy, round, sortedIndexBy, sortedLastIndexBy } from 'lodash-es';
-import { addDays, HOUR, instantOf, localDateOf, type Instant, type LocalDate, type Zone } from '../time';
+import { addDays, HOUR, instantOf, MINUTE, offsetAt, type Instant, type LocalDate, type Zone } from '../time';
 import type { Sample } from './sample';
-import { zoneOfSample, type Span } from './spans';
+import { utcDateOf, type Span } from './spans';
 import { median } from './statistics';
 import type { Night, Overnight, OvernightValue, VitalSummary, VitalType } from './summary';
 
@@ -33,11 +33,10 @@ export function summariseVital(readings: Sample[]): VitalSummary {
 }
 
 /** A resting heart rate may span its day from just before midnight, so its middle dates it. */
-export const dateOfReading = (sample: Sample, zone: Zone): LocalDate =>
-  localDateOf(
-    zoneOfSample(sample, zone),
-    sample.type === 'restingHr' ? (sample.at + (sample.endAt ?? sample.at)) / 2 : sample.at,
-  );
+export function dateOfReading({ type, at, endAt = at, offsetMin }: Sample, zone: Zone): LocalDate {
+  const moment = type === 'restingHr' ? (at + endAt) / 2 : at;
+  return utcDateOf(moment + (offsetMin ?? offsetAt(zone, moment)) * MINUTE);
+}
 
 function within(readings: Sample[] = [], { from, to }: Span): Sample[] {
   const probe = (at: Instant): Sample => ({ at }) as Sample;

@@ -17,7 +17,7 @@ export function morningsOf(samples: Sample[], zone: Zone): ReplayedMorning[] {
   return datesBetween(known[0]!, known.at(-1)!).map((date) => {
     const days = datesBetween(addDays(date, -HISTORY_DAYS), date).flatMap((each) => byDate[each] ?? []);
     const now = Math.max(instantOf(zone, date, '08:00'), byDate[date]?.sleep?.night?.to ?? 0);
-    const sources = { activityDays: days, vitalsDays: days };
+    const sources = { activityDay: days, vitalsDay: days };
     return {
       date,
       day: byDate[date],

@@ -7,6 +7,7 @@ import { doses } from './doses';
 import { errors } from './errors';
 import { imports } from './imports';
 import { meals } from './meals';
+import { samples } from './samples';
 import { shell } from './shell';
 import { team } from './team';
 import { watch } from './watch';
@@ -22,6 +23,7 @@ export const en = {
   errors,
   imports,
   meals,
+  samples,
   shell,
   team,
   watch,

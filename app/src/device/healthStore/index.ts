@@ -1,0 +1,2 @@
+export { healthStore } from './store';
+export type * from './types';
