@@ -92,6 +92,18 @@ describe('a briefing', () => {
     );
   });
 
+  it('tells a member who receives alerts when the watch has gone silent', () => {
+    const heard = { at: march('2 02:00'), state: 'covered', locating: true };
+    const coverage = [
+      { watches: [{ id: 'w', name: 'Watch', platform: 'watchos', pairedAt: 0, heard }], past: [], coveredAt: heard.at },
+    ];
+    const briefingFor = (standing) => buildBriefing({ coverage }, morning, { standing, compares: true });
+    expect(asText(wordBriefing(briefingFor(only('receiveAlerts')), { ...englishVoice(), name: 'Rose' }))).toMatch(
+      /^Rose’s watch may not be looking out for falls\. The watch has not been heard from lately/,
+    );
+    expect(briefingFor(only('viewVitals'))).toBeUndefined();
+  });
+
   it('is cut down to the essentials for care mode', () => {
     const { sentences } = shortened(wordBriefing(briefingAfter(ordinaryDays(21)), englishVoice()));
     expect(sentences.map(({ fact }) => fact.topic)).toEqual(['sleep']);

@@ -150,11 +150,11 @@ const ESSENTIALS: Topic[] = [
   'cover',
 ];
 
-/** Care mode's version: the night, medicines and appointments, or the first two sentences when there are none. */
-export function shortened(worded: Worded): Worded {
-  const essentials = worded.sentences.filter(({ fact }) => ESSENTIALS.includes(fact.topic));
-  return { ...worded, sentences: essentials.length > 0 ? essentials : worded.sentences.slice(0, 2) };
-}
+/** Care mode's version: what the headline is about, the night, medicines and appointments. */
+export const shortened = (worded: Worded): Worded => ({
+  ...worded,
+  sentences: worded.sentences.filter(({ fact }) => fact === worded.lead || ESSENTIALS.includes(fact.topic)),
+});
 
 export const asText = ({ headline, sentences }: Worded): string =>
   [`${headline}.`, ...sentences.map(({ text }) => text)].join(' ');
