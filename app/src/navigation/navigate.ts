@@ -8,7 +8,7 @@ let deferred: Destination | undefined;
 
 /** Opens a route from anywhere. One asked for too early, as by a notification that starts the app, opens when it can. */
 export function navigate(...destination: Destination): void {
-  const [name, params] = destination;
+  const [name, params]: [string, object?] = destination;
   if (!navigationRef.isReady()) deferred = destination;
   else if (isTab(name)) navigationRef.navigate('Tabs', { screen: name, params }, { pop: true });
   else navigationRef.navigate(name, params);
@@ -16,7 +16,7 @@ export function navigate(...destination: Destination): void {
 
 /** Opens a route in place of the current one, so that Back skips it. */
 export function replace(...destination: Destination): void {
-  const [name, params] = destination;
+  const [name, params]: [string, object?] = destination;
   if (isTab(name)) navigate(...destination);
   else navigationRef.dispatch(StackActions.replace(name, params));
 }

@@ -56,6 +56,13 @@ export const shell = {
     disclaimer:
       'Scores and findings are estimates, and are not for clinical decisions. SOS tells your emergency contacts and does not call emergency services. In an emergency, call your local emergency number.',
   },
+  sync: {
+    offline: 'Offline. You can keep logging, and it will sync by itself.',
+    offlineWithChanges_one: 'Offline. {{count}} change is saved here and will sync by itself.',
+    offlineWithChanges_other: 'Offline. {{count}} changes are saved here and will sync by themselves.',
+    clockFast: 'This device’s clock is {{span}} fast. The app uses the right time, but reminders may ring early.',
+    clockSlow: 'This device’s clock is {{span}} slow. The app uses the right time, but reminders may ring late.',
+  },
   crash: {
     message: 'This screen could not be shown. What you saved is safe.',
     part: 'Part of this screen could not be shown.',
