@@ -95,13 +95,13 @@ export const Screen = ({
       style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {hasBar && (
-        <Inline spread wrap={isCramped} style={[styles.column, styles.header]}>
+        <Inline wrap={isCramped} style={[styles.column, styles.header]}>
           {onBack ? (
             <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} style={styles.back} />
           ) : (
             leading
           )}
-          {!isCramped && heading}
+          {isCramped ? <View style={styles.fill} /> : heading}
           {actions}
         </Inline>
       )}

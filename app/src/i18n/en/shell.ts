@@ -11,7 +11,6 @@ export const shell = {
     emptyDetail: 'Your morning briefing and trends will appear here.',
     connect: 'Connect a device',
     logMeal: 'Log a meal',
-    hello: 'Hello, {{name}}',
   },
   menu: {
     title: 'Menu',
