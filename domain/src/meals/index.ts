@@ -1,2 +1,4 @@
 export * from './kinds';
 export * from './nutrition';
+export * from './photo';
+export * from './analysis';

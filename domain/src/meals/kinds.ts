@@ -7,17 +7,19 @@ export const MAX_ITEM_GRAMS = 3000;
 
 const amount = (most: number, message: string): z.ZodNumber => z.number(message).min(0, message).max(most, message);
 
+export const per100gSchema = z.object({
+  calories: z.number().min(0).max(910),
+  proteinG: z.number().min(0).max(100),
+  carbG: z.number().min(0).max(100),
+  fatG: z.number().min(0).max(100),
+});
+
 const mealItemSchema = z.object({
   foodId: z.string().max(80),
   name: z.string().max(120),
   grams: z.number('meals.errors.grams').min(1, 'meals.errors.grams').max(MAX_ITEM_GRAMS, 'meals.errors.grams'),
   /** Copied from the food list when logged, so that a later list never rewrites what was eaten. */
-  per100g: z.object({
-    calories: z.number().min(0).max(910),
-    proteinG: z.number().min(0).max(100),
-    carbG: z.number().min(0).max(100),
-    fatG: z.number().min(0).max(100),
-  }),
+  per100g: per100gSchema,
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 export type Nutrition = MealItem['per100g'];
@@ -47,7 +49,7 @@ export const mealEntrySchema = z.object({
 });
 
 /** The analysis writes to fields of its own, so it can never overwrite a person's, whichever arrives last. */
-const mealSchema = mealEntrySchema.extend({
+export const mealSchema = mealEntrySchema.extend({
   status: z.enum(['pending', 'analysing', 'done', 'failed']).optional(),
   /** Why the analysis is waiting, or why it failed. */
   reason: z
@@ -56,6 +58,8 @@ const mealSchema = mealEntrySchema.extend({
   estimate: estimateSchema.nullish(),
 });
 export type Meal = z.infer<typeof mealSchema>;
+export type MealStatus = NonNullable<Meal['status']>;
+export type MealReason = NonNullable<Meal['reason']>;
 
 const waterLogSchema = z.object({ ml: z.int().min(1).max(5000), at: instantSchema });
 export type WaterLog = z.infer<typeof waterLogSchema>;

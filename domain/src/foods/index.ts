@@ -1,0 +1,3 @@
+export * from './food';
+export * from './list';
+export * from './search';

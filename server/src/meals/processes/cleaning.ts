@@ -1,0 +1,4 @@
+import { cleanPhoto } from '../photo';
+import { serve } from './background';
+
+serve(cleanPhoto);
