@@ -2,6 +2,7 @@ export * from './cautions';
 export * from './doses';
 export * from './draft';
 export * from './events';
+export * from './kinds';
 export * from './medicine';
 export * from './missed';
 export * from './quantity';
