@@ -2,3 +2,4 @@ export * from './kinds';
 export * from './nutrition';
 export * from './photo';
 export * from './analysis';
+export * from './logging';
