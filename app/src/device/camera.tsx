@@ -3,9 +3,9 @@ import { PHOTO_SIDE } from '@hct/domain/meals';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useRef, useState, type ReactElement } from 'react';
 import { Linking, Modal, PermissionsAndroid, Platform, StyleSheet, View } from 'react-native';
-import CameraKit, { Camera, CameraType, type CameraApi } from 'react-native-camera-kit';
+import { Camera, CameraType, type CameraApi } from 'react-native-camera-kit';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { Button, confirm, Screen } from '../components';
+import { Button, EmptyState, Screen } from '../components';
 import { radii } from '../constants/theme';
 import { t } from '../i18n';
 import type { CameraButtonProps, PickedPhoto } from './camera.types';
@@ -38,32 +38,45 @@ export async function choosePhoto(): Promise<PickedPhoto | undefined> {
   return shrink(assets[0].uri);
 }
 
-const mayUseCamera = async (): Promise<boolean> =>
-  Platform.OS === 'ios'
-    ? CameraKit.requestDeviceCameraAuthorization()
-    : (await PermissionsAndroid.request('android.permission.CAMERA')) === 'granted';
-
 export const CameraButton = ({ label, onPhoto }: CameraButtonProps): ReactElement => {
   const camera = useRef<CameraApi>(null);
   const [isOpen, setOpen] = useState(false);
+  const [isRefused, setRefused] = useState(false);
   const close = (): void => setOpen(false);
 
   const open = async (): Promise<void> => {
-    if (await mayUseCamera()) return setOpen(true);
-    const question = { title: t('meals.camera.denied'), message: t('meals.camera.deniedDetail'), confirmLabel: t('meals.camera.settings') };
-    if (await confirm(question)) await Linking.openSettings();
+    setRefused(
+      Platform.OS === 'android' && (await PermissionsAndroid.request('android.permission.CAMERA')) !== 'granted',
+    );
+    setOpen(true);
+  };
+  // On iOS the camera's view asks for itself, and only a mounted one can tell of an earlier refusal.
+  const checkRefusal = async (): Promise<void> => {
+    if (Platform.OS === 'ios') setRefused((await camera.current?.checkDeviceCameraAuthorizationStatus()) === false);
   };
   // It closes first, so that a failure is shown on the screen beneath.
-  const capture = async (): Promise<void> => onPhoto(await shrink((await camera.current!.capture().finally(close)).uri));
+  const capture = async (): Promise<void> =>
+    onPhoto(await shrink((await camera.current!.capture().finally(close)).uri));
 
   return (
     <>
       <Button icon="camera" label={label} onPress={open} />
-      <Modal visible={isOpen} statusBarTranslucent onRequestClose={close}>
-        <Screen title={label} back={close} scroll={false} footer={<Button icon="camera-iris" label={t('meals.camera.shutter')} onPress={capture} />}>
-          <View style={styles.finder}>
-            <Camera ref={camera} cameraType={CameraType.Back} flashMode="auto" style={StyleSheet.absoluteFill} />
-          </View>
+      <Modal visible={isOpen} statusBarTranslucent onShow={checkRefusal} onRequestClose={close}>
+        <Screen
+          title={label}
+          back={close}
+          scroll={false}
+          footer={!isRefused && <Button icon="camera-iris" label={t('meals.camera.shutter')} onPress={capture} />}
+        >
+          {isRefused ? (
+            <EmptyState icon="camera-off" title={t('meals.camera.denied')} message={t('meals.camera.deniedDetail')}>
+              <Button label={t('meals.camera.settings')} onPress={() => Linking.openSettings().finally(close)} />
+            </EmptyState>
+          ) : (
+            <View style={styles.finder}>
+              <Camera ref={camera} cameraType={CameraType.Back} flashMode="auto" style={StyleSheet.absoluteFill} />
+            </View>
+          )}
         </Screen>
       </Modal>
     </>

@@ -23,7 +23,11 @@ const toBase64 = (blob: Blob): Promise<string> =>
   });
 
 async function pick(options: { capture?: string }): Promise<PickedPhoto | undefined> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*,.heic,.heif', ...options });
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*,.heic,.heif',
+    ...options,
+  });
   await new Promise((closed) => {
     input.onchange = input.oncancel = closed;
     input.click();
@@ -39,5 +43,9 @@ export const choosePhoto = (): Promise<PickedPhoto | undefined> => pick({});
 
 /** A phone's browser opens its camera, and a laptop's asks for a file. */
 export const CameraButton = ({ label, onPhoto }: CameraButtonProps): ReactElement => (
-  <Button icon="camera" label={label} onPress={() => pick({ capture: 'environment' }).then((photo) => photo && onPhoto(photo))} />
+  <Button
+    icon="camera"
+    label={label}
+    onPress={() => pick({ capture: 'environment' }).then((photo) => photo && onPhoto(photo))}
+  />
 );

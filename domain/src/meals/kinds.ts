@@ -14,7 +14,7 @@ export const per100gSchema = z.object({
   fatG: z.number().min(0).max(100),
 });
 
-const mealItemSchema = z.object({
+export const mealItemSchema = z.object({
   foodId: z.string().max(80),
   name: z.string().max(120),
   grams: z.number('meals.errors.grams').min(1, 'meals.errors.grams').max(MAX_ITEM_GRAMS, 'meals.errors.grams'),

@@ -14,7 +14,12 @@ test('a meal logged again has the same figures and no photo', () => {
 });
 
 test('recent meals are listed once each, latest first, without unnamed photos', () => {
-  const meals = [{ takenAt: 1, items }, { takenAt: 2, name: 'Soup' }, { takenAt: 3, items }, { takenAt: 4, hasPhoto: true }];
+  const meals = [
+    { takenAt: 1, items },
+    { takenAt: 2, name: 'Soup' },
+    { takenAt: 3, items },
+    { takenAt: 4, hasPhoto: true },
+  ];
   expect(recentMeals(meals).map(({ takenAt }) => takenAt)).toEqual([3, 2]);
 });
 

@@ -26,7 +26,10 @@ export const repeatOf = (meal: Meal, takenAt: Meal['takenAt']): Meal => ({
 
 /** Meals worth logging again, latest first and each only once. */
 export const recentMeals = <Each extends Meal>(meals: readonly Each[]): Each[] =>
-  uniqBy(orderBy(meals.filter(nameOf), 'takenAt', 'desc'), (meal) => `${nameOf(meal)}/${nutritionOf(meal)?.calories}`).slice(0, RECENT_MEALS);
+  uniqBy(
+    orderBy(meals.filter(nameOf), 'takenAt', 'desc'),
+    (meal) => `${nameOf(meal)}/${nutritionOf(meal)?.calories}`,
+  ).slice(0, RECENT_MEALS);
 
 /** The next multiple of a quarter serving above or below, so that repeated taps reach round portions. */
 export function stepGrams(grams: number, servingGrams: number, direction: 1 | -1): number {

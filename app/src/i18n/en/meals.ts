@@ -28,8 +28,10 @@ export const meals = {
     locked: 'Photo analysis is part of the subscription. You can still add the foods yourself.',
     ownerOnly: 'Photo analysis is not turned on for this person. You can add the foods yourself.',
     notFood: 'We could not see any food in this photo. The meal is kept: add the foods yourself, or delete it.',
-    unreadable: 'The file is damaged or is not a photo. The meal is kept: choose another photo, or add the foods yourself.',
-    tooLarge: 'The photo is too large. The limit is {{limit}} MB. The meal is kept: choose another photo, or add the foods yourself.',
+    unreadable:
+      'The file is damaged or is not a photo. The meal is kept: choose another photo, or add the foods yourself.',
+    tooLarge:
+      'The photo is too large. The limit is {{limit}} MB. The meal is kept: choose another photo, or add the foods yourself.',
     error: 'Something went wrong on the server. The meal and its photo are kept.',
     allow: 'Turn on photo analysis',
     plans: 'See plans',
@@ -79,9 +81,8 @@ export const meals = {
     common: 'Everyday foods',
     notFound: 'No food by that name',
     notFoundDetail: 'Try a simpler word, or type the meal’s totals yourself.',
-    portion: 'Portion',
+    portion: 'How much? {{serving}} is {{grams}} g',
     weight: 'Weight in grams',
-    setWeight: 'Set',
     remove: 'Remove {{name}}',
     usual: '{{serving}}, {{grams}} g · {{calories}} kcal',
   },
