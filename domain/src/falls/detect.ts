@@ -3,8 +3,8 @@ import { featuresOf } from './features';
 import { findImpacts, type Reading } from './gate';
 import { scoreFeatures } from './model';
 
-/** The score above which an impact counts as a fall. */
-export const FALL_SCORE = 0;
+/** The score above which an impact counts as a fall. Below zero, since a needless check-in costs only a tap. */
+export const FALL_SCORE = -0.5;
 
 /** Bounces and a first try at getting up belong to the fall before them. */
 const SAME_FALL_SECONDS = 10;

@@ -47,7 +47,7 @@ describe('the detector', () => {
 });
 
 test('the gate sends the hardest of close blows, with two seconds before and four after', () => {
-  const blows = { 5: 20, 6: 30, 7: 30, 12: 17.9 };
+  const blows = { 5: 25, 6: 30, 7: 30, 12: 21.9 };
   const impacts = findImpacts(record(16, 20, (t) => [0, 0, blows[t] ?? 9.8]));
   expect(impacts.map(({ at, readings }) => [at, readings[0][0], readings.at(-1)[0]])).toEqual([[6, -2, 4]]);
 });

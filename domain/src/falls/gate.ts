@@ -4,7 +4,7 @@ export type Reading = [t: number, x: number, y: number, z: number];
 export const GRAVITY = 9.80665;
 
 /** The rule by which a watch chooses what to send. Seconds, and m/s². */
-export const IMPACT_GATE = { threshold: 18, alone: 1.5, before: 2, after: 4 } as const;
+export const IMPACT_GATE = { threshold: 22, alone: 1.5, before: 2, after: 4 } as const;
 
 export type Impact = {
   /** Seconds into the recording. */
@@ -16,7 +16,7 @@ export type Impact = {
 export const strengthOf = ([, x, y, z]: Reading): number => Math.sqrt(x * x + y * y + z * z);
 
 /** Every reading that reaches the threshold and is the strongest for a moment either side. Of equals, the first. */
-export function findImpacts(recording: readonly Reading[]): Impact[] {
+export function findImpacts(recording: readonly Reading[], threshold: number = IMPACT_GATE.threshold): Impact[] {
   const strengths = recording.map(strengthOf);
   const reach = (index: number, step: 1 | -1, seconds: number): number => {
     let edge = index;
@@ -26,7 +26,7 @@ export function findImpacts(recording: readonly Reading[]): Impact[] {
 
   return recording.flatMap(([at], index) => {
     const strength = strengths[index]!;
-    if (strength < IMPACT_GATE.threshold) return [];
+    if (strength < threshold) return [];
     const earlier = strengths.slice(reach(index, -1, IMPACT_GATE.alone), index);
     const later = strengths.slice(index + 1, reach(index, 1, IMPACT_GATE.alone) + 1);
     if (earlier.some((other) => other >= strength) || later.some((other) => other > strength)) return [];

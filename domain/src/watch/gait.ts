@@ -22,6 +22,7 @@ const STEADINESS = { drop: 15, days: 90, fewest: 3 };
 
 const gaitMetricSchema = z.enum(['walkingSpeed', 'walkingSteadiness']);
 export type GaitMetric = z.infer<typeof gaitMetricSchema>;
+export const GAIT_METRICS: GaitMetric[] = gaitMetricSchema.options;
 
 export const gaitChangeSchema = z.object({
   date: localDateSchema,

@@ -35,6 +35,10 @@ export type Signal = { id: string; at: Instant; location?: Fix } & (
   { type: 'fall'; resolution: Resolution } | { type: 'sos' } | { type: 'ok' | 'help'; incidentId: string }
 );
 
+/** The phone's answer to a check-in. */
+export const answerSchema = z.object({ id: z.uuid(), type: z.enum(['ok', 'help']), incidentId: z.guid() });
+export type Answer = z.infer<typeof answerSchema>;
+
 export const deadlineOf = ({ reportedAt }: Incident): Instant => reportedAt + CHECK_IN_LENGTH;
 
 export const wasLate = ({ at, reportedAt }: Incident): boolean => reportedAt - at > LATE;

@@ -10,6 +10,8 @@ const VARIATIONS = 10;
 const ORIGINAL_COPIES = 3;
 /** A clip called a fall that never reaches this, in m/s², has mostly lost its impact. It is tested but not learnt from. */
 const SOFTEST_FALL = 25;
+/** Below the watch's gate, since soft impacts are plentiful examples of what is not a fall. */
+const SOFTEST_LESSON = 18;
 
 /** The watches on which every clip is tested. */
 export const WATCHES: Record<string, (recording: Reading[]) => Reading[]> = {
@@ -39,7 +41,7 @@ function lessonsFrom(recording: Reading[], fall: boolean, random: () => number):
   if (fall && peakOf(recording) < SOFTEST_FALL) return [];
   // A fall's clip also holds getting up again, so only its hardest impact is known to be the fall.
   const labelled = (version: Reading[]): Impact[] =>
-    findImpacts(version)
+    findImpacts(version, SOFTEST_LESSON)
       .sort((a, b) => forceOf(b) - forceOf(a))
       .slice(0, fall ? 1 : undefined);
   const original = labelled(recording).map(({ readings }) => featuresOf(readings));
