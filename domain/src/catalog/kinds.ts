@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { meets, missingConsent, type Standing } from '../access';
+import { billingKinds } from '../billing/kinds';
 import { briefingKinds } from '../briefing/kinds';
 import type { Purpose } from '../consent/purposes';
 import { doseKinds } from '../doses/kinds';
@@ -13,6 +14,7 @@ import { wellnessKinds } from '../wellness/kinds';
 
 const kinds = {
   ...peopleKinds,
+  ...billingKinds,
   ...doseKinds,
   ...mealKinds,
   ...sampleKinds,

@@ -1,0 +1,1 @@
+export type AlertEvent = { type: 'alert' | 'alertAck' | 'doseMissed'; alertId: string };
