@@ -4,7 +4,9 @@ import type { Bearer } from '../platform/tokens';
 
 const RECENT = 5 * MINUTE;
 
-/** Guards what a relative holding the unlocked phone must not do, such as adding access. */
-export function requireRecentAuth({ authenticatedAt }: Bearer, now: Instant): void {
-  if (now - authenticatedAt > RECENT) throw new Refused(403, 'confirmIdentity', 'Please confirm that it is you.');
+export const isRecentAuth = ({ authenticatedAt }: Bearer, now: Instant): boolean => now - authenticatedAt < RECENT;
+
+/** Guards what someone holding another's unlocked phone must not do. `POST /auth/confirm` satisfies it. */
+export function requireRecentAuth(bearer: Bearer, now: Instant): void {
+  if (!isRecentAuth(bearer, now)) throw new Refused(403, 'confirmIdentity', 'Please confirm that it is you.');
 }
