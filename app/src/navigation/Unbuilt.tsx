@@ -1,4 +1,9 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components';
+import { EmptyState, Screen } from '../components';
+import { t } from '../i18n';
 
-export const Unbuilt = ({ route }: { route: { name: string } }): ReactElement => <Screen title={route.name} />;
+export const Unbuilt = (): ReactElement => (
+  <Screen title={t('common.unbuilt.title')}>
+    <EmptyState icon="progress-wrench" title={t('common.unbuilt.message')} />
+  </Screen>
+);

@@ -3,6 +3,7 @@ export const common = {
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
+  unbuilt: { title: 'Not available', message: 'This version of the app does not have this feature.' },
   choose: 'Choose',
   clear: 'Clear',
   close: 'Close',
