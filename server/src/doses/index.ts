@@ -1,3 +1,6 @@
 import type { Feature } from '../platform/feature';
+import { mountDoseTimers } from './timers';
 
-export const doses: Feature = { mount() {} };
+export { loadMedicines } from './medicines';
+
+export const doses: Feature = { mount: mountDoseTimers };
