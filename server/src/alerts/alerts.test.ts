@@ -81,6 +81,8 @@ it('names a medicine only in the app, and only with viewMeds', async () => {
   await world.server.gate.write('server', rose.id, (store) => raiseAlert(store, missed));
   await world.advance(MINUTE);
   expect((await inbox(nurse))[0].text).toContain('Warfarin');
-  expect([(await inbox(friend))[0].text, sentTo(nurse).at(-1)]).toEqual(Array(2).fill("Rose's 06:00 dose was not recorded."));
+  expect([(await inbox(friend))[0].text, sentTo(nurse).at(-1)]).toEqual(
+    Array(2).fill("Rose's 06:00 dose was not recorded."),
+  );
   expect(await inbox(dan)).toEqual([]);
 });

@@ -34,7 +34,11 @@ export async function deliver(store: Store, alert: StoredAlert, reason: Reason):
 export async function address(store: Store, { id, cause }: StoredAlert): Promise<void> {
   const rows = (await eligibleFor(store, cause.kind)).map((user_id) => ({ alert_id: id, user_id, reached: false }));
   if (rows.length === 0) return;
-  await store.db.insertInto('alert_recipients').values(rows).onConflict((conflict) => conflict.doNothing()).execute();
+  await store.db
+    .insertInto('alert_recipients')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export const repeatLater = (store: Store, alertId: string, wait = MINUTE): Promise<void> =>
@@ -84,8 +88,11 @@ export function mountDelivery(services: Services): void {
   gate.on('sharingChanged', async (store, { before }) => {
     // Without its end date, so that a grant which has just run out counts as a lost contact.
     const wasContact = getsSafetyAlerts({ ...before, endsAt: null }, store.now);
-    if (wasContact && (await eligibleFor(store, 'sos')).length === 0) await store.schedule(NO_CONTACTS_TIMER, '', store.now);
+    if (wasContact && (await eligibleFor(store, 'sos')).length === 0)
+      await store.schedule(NO_CONTACTS_TIMER, '', store.now);
   });
   const warning = 'Nobody on your care team can receive your SOS now. Open the app to add an emergency contact.';
-  timers.handle(NO_CONTACTS_TIMER, { work: ({ ownerId }) => message(services, ownerId, 'Your SOS has no contact', warning) });
+  timers.handle(NO_CONTACTS_TIMER, {
+    work: ({ ownerId }) => message(services, ownerId, 'Your SOS has no contact', warning),
+  });
 }

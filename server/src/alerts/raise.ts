@@ -22,7 +22,10 @@ export async function raiseAlert(store: Store, raised: NewAlert): Promise<{ reci
   if (!alert) {
     const { now, owner } = store;
     alert = {
-      id, cause, isTest, cancelled,
+      id,
+      cause,
+      isTest,
+      cancelled,
       at: Math.min('at' in cause ? cause.at : now, now),
       receivedAt: now,
       location: cancelled ? null : keepable(store, location),
@@ -59,7 +62,10 @@ export async function locateAlert(store: Store, id: string, fix: AlertLocation |
 }
 
 /** `acknowledgedBy` is the name of the first member to acknowledge. */
-export async function alertProgress(store: Store, id: string): Promise<{ isResolved: boolean; acknowledgedBy: string | null }> {
+export async function alertProgress(
+  store: Store,
+  id: string,
+): Promise<{ isResolved: boolean; acknowledgedBy: string | null }> {
   const alert = await findAlert(store, id);
   const first = (await recipientsOf(store, [id])).find(({ userId }) => userId === alert?.ackBy);
   return { isResolved: !alert || Boolean(alert.resolution), acknowledgedBy: first?.name ?? null };

@@ -24,13 +24,19 @@ const recipientRow = (store: Store, alertId: string, userId: string) =>
   store.db.updateTable('alert_recipients').where('alert_id', '=', alertId).where('user_id', '=', userId);
 
 const receipt: Action = async (store, alert, userId) => {
-  const first = await recipientRow(store, alert.id, userId).set({ reached: true }).where('reached', '=', false).executeTakeFirst();
+  const first = await recipientRow(store, alert.id, userId)
+    .set({ reached: true })
+    .where('reached', '=', false)
+    .executeTakeFirst();
   if (first.numUpdatedRows > 0) await store.publish([store.owner.id], { type: 'alertAck', alertId: alert.id });
 };
 
 const ack: Action = async (store, alert, userId) => {
   if (userId === store.owner.id) throw noAccess();
-  await recipientRow(store, alert.id, userId).set({ reached: true, acknowledged_at: store.now }).where('acknowledged_at', 'is', null).execute();
+  await recipientRow(store, alert.id, userId)
+    .set({ reached: true, acknowledged_at: store.now })
+    .where('acknowledged_at', 'is', null)
+    .execute();
   await updateAlert(store, { ...alert, ackBy: alert.ackBy ?? userId });
   await publish(store, alert, 'alertAck');
 };
@@ -56,7 +62,11 @@ export function mountAlertRoutes(services: Services): void {
 
   for (const [name, act] of Object.entries({ receipt, ack, resolve })) {
     api.post(`/alerts/:id/${name}`, { schema: { params } }, async ({ bearer, params: { id } }) => {
-      const row = await db.selectFrom('alerts').select('owner_id').where('id', '=', id).executeTakeFirstOrThrow(noAccess);
+      const row = await db
+        .selectFrom('alerts')
+        .select('owner_id')
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(noAccess);
       return gate.write(bearer, row.owner_id, async (store) => {
         await seenBy(store, bearer.userId, id);
         await act(store, (await findAlert(store, id))!, bearer.userId);

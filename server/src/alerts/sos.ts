@@ -20,7 +20,11 @@ async function incidentOf(store: Store, press: Press): Promise<StoredAlert | und
   if (joined) return joined;
   const open = recent.find(
     ({ cause, cancelled, resolution, isTest }) =>
-      cause.kind === 'sos' && Math.abs(cause.at - press.at) <= MINUTE && !cancelled && !resolution && isTest === press.isTest,
+      cause.kind === 'sos' &&
+      Math.abs(cause.at - press.at) <= MINUTE &&
+      !cancelled &&
+      !resolution &&
+      isTest === press.isTest,
   );
   if (open) await updateAlert(store, { ...open, presses: [...open.presses, press.id] });
   return open;

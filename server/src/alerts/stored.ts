@@ -1,4 +1,11 @@
-import { isEmergency, type AlertCause, type AlertKind, type AlertLocation, type AlertRecipient, type Resolution } from '@hct/domain/alerts';
+import {
+  isEmergency,
+  type AlertCause,
+  type AlertKind,
+  type AlertLocation,
+  type AlertRecipient,
+  type Resolution,
+} from '@hct/domain/alerts';
 import { getsSafetyAlerts, type Member } from '@hct/domain/teams';
 import type { Instant } from '@hct/domain/time';
 import type { Selectable } from 'kysely';
@@ -33,11 +40,18 @@ const seal = (store: Store, alert: StoredAlert): Buffer => store.cipher.sealJson
 
 export async function insertAlert(store: Store, alert: StoredAlert): Promise<void> {
   const row = { id: alert.id, owner_id: store.owner.id, at: alert.at, received_at: alert.receivedAt };
-  await store.db.insertInto('alerts').values({ ...row, body: seal(store, alert) }).execute();
+  await store.db
+    .insertInto('alerts')
+    .values({ ...row, body: seal(store, alert) })
+    .execute();
 }
 
 export async function updateAlert(store: Store, alert: StoredAlert): Promise<void> {
-  await store.db.updateTable('alerts').set({ body: seal(store, alert) }).where('id', '=', alert.id).execute();
+  await store.db
+    .updateTable('alerts')
+    .set({ body: seal(store, alert) })
+    .where('id', '=', alert.id)
+    .execute();
 }
 
 export const recipientsOf = (store: Store, alertIds: string[]): Promise<(AlertRecipient & { alertId: string })[]> =>
