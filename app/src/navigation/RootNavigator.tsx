@@ -8,10 +8,12 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { navigationTheme } from '../constants/libraryThemes';
 import { useLook } from '../hooks/useLook';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { t } from '../i18n';
+import { ModeChoice } from '../screens/ModeChoice';
 import { navigationRef, openDeferred } from './navigate';
 import { routes } from './routes';
 import { TabBar } from './TabBar';
@@ -29,32 +31,43 @@ const screenOf = (name: RouteName): ComponentType => routes[name].screen as Comp
 const pathsOf = (names: RouteName[]): Record<string, string> =>
   Object.fromEntries(names.map((name) => [name, routes[name].path]));
 
-const linking: LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> = {
+const linking: LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase>; ModeChoice: undefined }> = {
   prefixes: ['healthcaretracking://'],
   config: {
     path: 'app',
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: pathsOf(tabNames) }, ...pathsOf(['Welcome', ...stackNames]) },
+    screens: { Tabs: { screens: pathsOf(tabNames) }, ModeChoice: 'mode', ...pathsOf(['Welcome', ...stackNames]) },
   },
 };
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 const renderNothing = (): null => null;
 
+const guarded = ({ children }: { children: ReactElement }): ReactElement => (
+  <ErrorBoundary size="screen">{children}</ErrorBoundary>
+);
+
 const Tabs = (): ReactElement => (
-  <Tab.Navigator tabBar={useLook().isCare ? renderNothing : renderTabBar} screenOptions={{ headerShown: false }}>
+  <Tab.Navigator
+    screenLayout={guarded}
+    tabBar={useLook().isCare ? renderNothing : renderTabBar}
+    screenOptions={{ headerShown: false }}
+  >
     {tabNames.map((name) => (
       <Tab.Screen key={name} name={name} component={screenOf(name)} />
     ))}
   </Tab.Navigator>
 );
 
-export const RootNavigator = ({ isSignedIn }: { isSignedIn: boolean }): ReactElement => {
+const HOMES = {
+  signedOut: { name: 'Welcome', component: screenOf('Welcome') },
+  choosingMode: { name: 'ModeChoice', component: ModeChoice },
+  signedIn: { name: 'Tabs', component: Tabs },
+};
+
+export const RootNavigator = ({ stage }: { stage: keyof typeof HOMES }): ReactElement => {
   const isStill = useReducedMotion();
-  const isOpen = (name: RouteName): boolean => {
-    const { access } = routes[name];
-    return access === 'anyone' || isSignedIn === (access !== 'signedOut');
-  };
+  const isOpen = (name: RouteName): boolean => ['anyone', stage].includes(routes[name].access ?? 'signedIn');
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -64,14 +77,13 @@ export const RootNavigator = ({ isSignedIn }: { isSignedIn: boolean }): ReactEle
       onReady={openDeferred}
     >
       <Stack.Navigator
+        // A link that was opened while signed out, such as an invitation, is followed after signing in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenLayout={guarded}
         screenOptions={{ headerShown: false, cardStyle: styles.card, ...(isStill && { animation: 'none' }) }}
       >
-        {isSignedIn ? (
-          <Stack.Screen name="Tabs" component={Tabs} />
-        ) : (
-          <Stack.Screen name="Welcome" component={screenOf('Welcome')} />
-        )}
-        <Stack.Group navigationKey={String(isSignedIn)}>
+        <Stack.Screen {...HOMES[stage]} />
+        <Stack.Group navigationKey={stage}>
           {stackNames.filter(isOpen).map((name) => (
             <Stack.Screen key={name} name={name} component={screenOf(name)} />
           ))}

@@ -1,7 +1,8 @@
+import { Dashboard } from '../../screens/Dashboard';
 import { HealthHub } from '../../screens/HealthHub';
 import { More } from '../../screens/More';
+import { Settings } from '../../screens/Settings';
 import type { Routes } from '../types';
-import { Unbuilt } from '../Unbuilt';
 
 declare global {
   interface RouteParams {
@@ -12,8 +13,8 @@ declare global {
 }
 
 export const shellRoutes = {
-  Dashboard: { screen: Unbuilt, path: 'today' },
+  Dashboard: { screen: Dashboard, path: 'today' },
   HealthHub: { screen: HealthHub, path: 'health' },
   More: { screen: More, path: 'more' },
-  Settings: { screen: Unbuilt, path: 'settings' },
+  Settings: { screen: Settings, path: 'settings' },
 } satisfies Routes;
