@@ -1,0 +1,1 @@
+export { SignedInDevices } from './SignedInDevices';
