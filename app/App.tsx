@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Lock } from './src/auth/Lock';
-import { useSession } from './src/auth/session';
+import { restoreSession, useSession } from './src/auth/session';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { KitProvider } from './src/components/KitProvider';
 import { ScreenNotices } from './src/components/Screen';
@@ -15,6 +15,7 @@ const syncNotices = <SyncNotices />;
 export const App = (): ReactElement => {
   const { isRestoring, account } = useSession();
   const { mode } = usePreferences();
+  useEffect(() => void restoreSession(), []);
   const signedInStage = mode ? 'signedIn' : 'choosingMode';
   return (
     <QueryClientProvider client={queryClient}>
