@@ -5,7 +5,6 @@ import { cancelQuestions } from '../components/confirm';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { clearToasts } from '../components/toast';
 import { ConsentBackground } from '../consent/Background';
-import { clearNotifications } from '../device/notifications';
 import { DosesBackground } from '../doses/Background';
 import { ImportsBackground } from '../imports/Background';
 import { MealsBackground } from '../meals/Background';
@@ -25,11 +24,9 @@ const BACKGROUNDS = [
 function clearTraces(): void {
   cancelQuestions();
   clearToasts();
-  void clearNotifications();
 }
 
 export const Backgrounds = ({ accountId }: { accountId: string | undefined }): ReactElement[] | null => {
-  // Not on unmount: Android unmounts a closed app, whose reminders must still ring.
   useEffect(() => {
     if (!accountId) clearTraces();
   }, [accountId]);

@@ -8,7 +8,12 @@ import { syncNow } from './exchange';
 const NO_TEAMS: Team[] = [];
 
 /** Stands in while a screen closes after access has ended. */
-export const NOBODY: Person = { id: '', name: '', zone: 'UTC', carers: {} };
+export const NOBODY: Person = {
+  id: '',
+  name: '',
+  zone: { name: 'UTC', offsets: [{ since: 0, minutes: 0 }] },
+  carers: {},
+};
 
 export const useTeams = (): Team[] => useCopy(({ server }) => server.circle?.teams ?? NO_TEAMS);
 

@@ -24,7 +24,8 @@ async function sendRestrictions(isCurrent: () => boolean): Promise<Changes> {
     try {
       await request('POST', `/memberships/${memberId}/restrict`, restriction);
     } catch (error) {
-      if (!(error instanceof RequestError) || !error.refusal || !FINAL_STATUSES.includes(error.status ?? 0)) throw error;
+      if (!(error instanceof RequestError) || !error.refusal || !FINAL_STATUSES.includes(error.status ?? 0))
+        throw error;
       settled.dropped = { ...settled.dropped, [id]: { id, kind: 'restriction', refusal: error.refusal } };
     }
     settled.restrictions = { ...settled.restrictions, [id]: undefined };

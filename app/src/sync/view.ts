@@ -9,7 +9,11 @@ export const queuedOperations = ({ operations }: Queue): Operation[] =>
   sortBy(Object.values(operations), 'order').map(({ operation }) => operation);
 
 /** The server's records of one kind and owner with the queue laid over them, by id. */
-export function mergedRecords(copy: Copy, kind: string, ownerId: string): Map<string, StoredRecord & { pending?: true }> {
+export function mergedRecords(
+  copy: Copy,
+  kind: string,
+  ownerId: string,
+): Map<string, StoredRecord & { pending?: true }> {
   const prefix = recordKey(ownerId, kind, '');
   const merged = new Map<string, StoredRecord & { pending?: true }>();
   for (const [key, record] of Object.entries(copy.records)) if (key.startsWith(prefix)) merged.set(record.id, record);
@@ -41,7 +45,8 @@ export function shownRecords(copy: Copy, kind: string, owner?: string): Shown[] 
   const last = lists.get(key);
   if (last?.copy === copy) return last.shown;
   const signature = signatureOf(copy, kind, ownerId);
-  const isSame = last?.signature.length === signature.length && signature.every((part, i) => part === last.signature[i]);
+  const isSame =
+    last?.signature.length === signature.length && signature.every((part, i) => part === last.signature[i]);
   const shown = isSame
     ? last.shown
     : [...mergedRecords(copy, kind, ownerId).values()]
