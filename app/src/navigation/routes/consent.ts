@@ -1,3 +1,4 @@
+import { Privacy } from '../../screens/Privacy';
 import type { Routes } from '../types';
 import { Unbuilt } from '../Unbuilt';
 
@@ -9,6 +10,6 @@ declare global {
 }
 
 export const consentRoutes = {
-  Privacy: { screen: Unbuilt, path: 'privacy' },
+  Privacy: { screen: Privacy, path: 'privacy' },
   PrivacyPolicy: { screen: Unbuilt, path: 'privacy-policy', access: 'anyone' },
 } satisfies Routes;
