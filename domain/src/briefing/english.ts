@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import { once } from 'lodash-es';
-import templates from './en.json';
+import templates from './en.json' with { type: 'json' };
 import type { Briefing } from './facts';
 import { asText, wordBriefing, type Voice } from './wording';
 

@@ -53,7 +53,13 @@ function statusOf(place: Place, opensAt: Instant, reports: Report[], now: Instan
   return now >= opensAt ? 'due' : 'upcoming';
 }
 
-function doseAt(medicine: Medicine, place: Place, reports: Report[], allAnswers: EventOf<'answer'>[], now: Instant): Dose {
+function doseAt(
+  medicine: Medicine,
+  place: Place,
+  reports: Report[],
+  allAnswers: EventOf<'answer'>[],
+  now: Instant,
+): Dose {
   const { date, slot, scheduledAt, regimen, withdrawnAt = Infinity } = place;
   const { taken, doubling, answers } = intakeOf(reports, allAnswers);
   const [first] = taken;

@@ -37,7 +37,9 @@ function countBefore(medicine: Medicine, until: Instant): Count {
 
 /** Moves the medicine's balance forward to `asOf`. */
 export const balanceAt = (medicine: Medicine, asOf: Instant): SupplyBalance =>
-  asOf <= medicine.balance.asOf ? pick(medicine.balance, 'asOf', 'left', 'needsRecount') : { asOf, ...countBefore(medicine, asOf) };
+  asOf <= medicine.balance.asOf
+    ? pick(medicine.balance, 'asOf', 'left', 'needsRecount')
+    : { asOf, ...countBefore(medicine, asOf) };
 
 export type Supply = {
   left: number;

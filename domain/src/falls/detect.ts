@@ -1,4 +1,4 @@
-import fitted from './data/model.json';
+import fitted from './data/model.json' with { type: 'json' };
 import { featuresOf } from './features';
 import { findImpacts, type Reading } from './gate';
 import { scoreFeatures } from './model';

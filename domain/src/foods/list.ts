@@ -1,4 +1,4 @@
-import listed from './data/foods.json';
+import listed from './data/foods.json' with { type: 'json' };
 import type { Food } from './food';
 
 /** Built from USDA rows by `npm run foods -w tools`, which checks each entry against the schema. */

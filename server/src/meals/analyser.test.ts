@@ -3,7 +3,7 @@ import { nutritionOfItems } from '@hct/domain/meals';
 import { MINUTE } from '@hct/domain/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createAnalyser } from './analyser';
-import vectors from './estimate/data/phrases.json';
+import vectors from './estimate/data/phrases.json' with { type: 'json' };
 import { NOT_FOOD, phrasesOf, SURROUNDINGS, VISIBLE_FOODS } from './estimate/phrases';
 
 const fixture = (name: string) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));

@@ -3,7 +3,7 @@ import { MAX_ITEM_GRAMS, nutritionOfItems, type Estimate, type MealItem } from '
 import { clamp } from 'lodash-es';
 import type { Sight } from '../model/imageEncoder';
 import { chooseFoods, type Found } from './chooseFoods';
-import fitted from './data/plateModel.json';
+import fitted from './data/plateModel.json' with { type: 'json' };
 import { featuresOf, plateLikenessOf, readCalories, type PlateModel } from './plateModel';
 import { recognise } from './recognise';
 

@@ -2,7 +2,7 @@ import type { Food } from '@hct/domain/foods';
 import { sum, sumBy } from 'lodash-es';
 import type { Sight } from '../model/imageEncoder';
 import { dot, unpack, type Vector } from '../model/vectors';
-import packed from './data/phrases.json';
+import packed from './data/phrases.json' with { type: 'json' };
 import { NOT_FOOD, phrasesOf, SURROUNDINGS, VISIBLE_FOODS } from './phrases';
 
 /** The model's own factor from similarity to log-odds. */
