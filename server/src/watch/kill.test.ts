@@ -11,6 +11,7 @@ import { World } from '../testing/world';
 import { TestWatch } from './testing';
 
 const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
+const RUNNING = /running at (\S+)\n/;
 
 test('the alert arrives once when the server process is killed during the check-in', { timeout: 180_000 }, async () => {
   const dataDir = await mkdtemp(join(tmpdir(), 'watch-kill-'));
@@ -26,7 +27,10 @@ test('the alert arrives once when the server process is killed during the check-
     const env = { DATA_DIR: dataDir, PORT: '0', MASTER_KEY: world.masterKey.toString('hex') };
     const child = spawn(process.execPath, ['--import', 'tsx', MAIN], { env, stdio: ['ignore', 'pipe', 'inherit'] });
     onTestFinished(() => void child.kill('SIGKILL'));
-    const [address] = /http:\S+/.exec(await once(child.stdout, 'data'));
+    let output = '';
+    child.stdout.on('data', (chunk) => (output += chunk));
+    await expect.poll(() => output, { timeout: 90_000 }).toMatch(RUNNING);
+    const [, address] = RUNNING.exec(output);
 
     world.setClock(Date.now());
     const response = await fetch(`${address}/watch/reports`, {
@@ -41,5 +45,5 @@ test('the alert arrives once when the server process is killed during the check-
   });
 
   await world.advance(10 * MINUTE);
-  expect((await dan.get('/alerts')).body.alerts).toMatchObject([{ kind: 'fall', location: { lat: 40.74844 } }]);
+  expect((await dan.get('/alerts')).body).toMatchObject([{ kind: 'fall', location: { lat: 40.74844 } }]);
 });

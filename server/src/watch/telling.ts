@@ -1,3 +1,4 @@
+import type { AlertLocation } from '@hct/domain/alerts';
 import { leadingWatch, stateAt, type Coverage, type Face, type Fix, type Incident } from '@hct/domain/watch';
 import { randomUUID } from 'node:crypto';
 import { alertProgress, locateAlert, raiseAlert, resolveAlert } from '../alerts';
@@ -5,13 +6,21 @@ import type { Store } from '../gate';
 
 type Audience = 'wearer' | 'team';
 
+const locationOf = ({ accuracyM, ...fix }: Fix): AlertLocation => ({ ...fix, accuracy: accuracyM ?? null });
+
 /** Returns the alert's id, or nothing when there was nobody to tell. */
 export async function tellOfIncident(
   store: Store,
   { kind, at, origin, location }: Incident,
 ): Promise<string | undefined> {
   const id = randomUUID();
-  const { recipients } = await raiseAlert(store, { id, kind, at, origin, location: location ?? undefined });
+  const { recipients } = await raiseAlert(store, {
+    id,
+    kind,
+    at,
+    isTest: origin !== 'watch',
+    location: location && locationOf(location),
+  });
   return recipients > 0 ? id : undefined;
 }
 
@@ -20,7 +29,7 @@ export async function callOff(store: Store, { alertId }: Incident): Promise<void
 }
 
 export async function relocate(store: Store, { alertId }: Incident, fix: Fix): Promise<void> {
-  if (alertId) await locateAlert(store, alertId, fix);
+  if (alertId) await locateAlert(store, alertId, locationOf(fix));
 }
 
 /** Nothing once the alert has been ended, by whatever route. */
@@ -37,7 +46,14 @@ export async function tellOfFault(store: Store, coverage: Coverage, audience: Au
   const { now } = store;
   const id = randomUUID();
   const lastHeardAt = leadingWatch(coverage, now)?.heard?.at;
-  await raiseAlert(store, { id, kind: 'watchFault', at: now, audience, cause: stateAt(coverage, now), lastHeardAt });
+  await raiseAlert(store, {
+    id,
+    kind: 'watchFault',
+    at: now,
+    ownerOnly: audience === 'wearer',
+    cause: stateAt(coverage, now),
+    lastHeardAt,
+  });
   return id;
 }
 
@@ -48,5 +64,5 @@ export async function endFault(store: Store, { fault, watches }: Coverage): Prom
 }
 
 export async function tellOfGait(store: Store, audience: Audience): Promise<void> {
-  await raiseAlert(store, { id: randomUUID(), kind: 'gait', at: store.now, audience });
+  await raiseAlert(store, { id: randomUUID(), kind: 'gait', at: store.now, ownerOnly: audience === 'wearer' });
 }

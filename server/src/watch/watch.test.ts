@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 afterEach(() => world.close());
 
-const alertsOf = async (person) => (await person.get('/alerts')).body.alerts;
+const alertsOf = async (person) => (await person.get('/alerts')).body;
 const recordsOf = async (person, kind) => {
   const { records } = (await person.sync()).feeds.find(({ ownerId }) => ownerId === ruth.id);
   return records.filter((record) => record.kind === kind).map(({ fields }) => fields);
