@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
+import { useAccount } from '../auth/session';
+import { AlertCard, awaits, isEmergency } from './AlertCard';
+import { useAlerts } from './queries';
 
-/** The Dashboard's SOS button. With `tile` it is care mode's third tile: a `CareTile` with testID `care-tile`. */
-export const SosButton = (_props: { tile?: boolean }): ReactElement | null => null;
+export { SosButton } from './SosButton';
+
+const MOST_SHOWN = 3;
 
 /** Alerts that still need someone, at the top of the Dashboard in both modes. Nothing when there are none. */
-export const OpenAlertsCard = (_props: { ownerId?: string }): ReactElement | null => null;
+export const OpenAlertsCard = ({ ownerId }: { ownerId?: string }): ReactElement => {
+  const { id } = useAccount();
+  const { data = [] } = useAlerts();
+  const open = data.filter((alert) => awaits(alert, id) && (!ownerId || alert.ownerId === ownerId));
+  return (
+    <>
+      {open.filter((alert, index) => index < MOST_SHOWN || isEmergency(alert)).map((alert) => (
+        <AlertCard key={alert.id} alert={alert} />
+      ))}
+    </>
+  );
+};

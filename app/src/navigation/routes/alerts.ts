@@ -1,5 +1,6 @@
+import { AlertsInbox } from '../../screens/AlertsInbox';
+import { Sos } from '../../screens/Sos';
 import type { Routes } from '../types';
-import { Unbuilt } from '../Unbuilt';
 
 declare global {
   interface RouteParams {
@@ -9,6 +10,6 @@ declare global {
 }
 
 export const alertsRoutes = {
-  AlertsInbox: { screen: Unbuilt, path: 'alerts' },
-  Sos: { screen: Unbuilt, path: 'sos' },
+  AlertsInbox: { screen: AlertsInbox, path: 'alerts' },
+  Sos: { screen: Sos, path: 'sos' },
 } satisfies Routes;

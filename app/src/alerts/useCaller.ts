@@ -1,0 +1,10 @@
+import { compact } from 'lodash-es';
+import { useAccount } from '../auth/session';
+import { useSafetyContacts } from './queries';
+import type { Caller } from './sos';
+
+export function useCaller(): Caller {
+  const { id, name } = useAccount();
+  const phones = compact(useSafetyContacts().map(({ phone }) => phone));
+  return { id, name, phones, mayLocate: true };
+}

@@ -1,0 +1,3 @@
+import type { Instant } from '@hct/domain/time';
+
+export type LocationFix = { lat: number; lng: number; accuracy: number; at: Instant };

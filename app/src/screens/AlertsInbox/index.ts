@@ -1,0 +1,1 @@
+export { AlertsInbox } from './AlertsInbox';

@@ -1,0 +1,1 @@
+export { Sos } from './Sos';
