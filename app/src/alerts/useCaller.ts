@@ -4,7 +4,7 @@ import { useSafetyContacts } from './queries';
 import type { Caller } from './sos';
 
 export function useCaller(): Caller {
-  const { id, name } = useAccount();
+  const { id, name, purposes } = useAccount();
   const phones = compact(useSafetyContacts().map(({ phone }) => phone));
-  return { id, name, phones, mayLocate: true };
+  return { id, name, phones, mayLocate: purposes.includes('location') };
 }
