@@ -1,4 +1,4 @@
-import type { Alert } from '@hct/domain/alerts';
+import { isEmergency, type Alert } from '@hct/domain/alerts';
 import { MINUTE } from '@hct/domain/time';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
@@ -10,14 +10,12 @@ import { useNow } from '../sync';
 import { describePlace, mapLink } from './place';
 import { answerAlert } from './queries';
 
-export const isEmergency = ({ kind }: Alert): boolean => kind === 'sos' || kind === 'fall';
-
 /** Whether the reader still has something to do: acknowledge someone's alert, or end their own emergency. */
 export const awaits = (alert: Alert, readerId: string): boolean =>
   !alert.resolved &&
   alert.state !== 'cancelled' &&
   (alert.ownerId === readerId
-    ? isEmergency(alert) && !alert.isTest
+    ? isEmergency(alert.kind) && !alert.isTest
     : !alert.recipients.some(({ userId, acknowledgedAt }) => userId === readerId && acknowledgedAt));
 
 function describeRecipient({ name, reached, acknowledgedAt }: Alert['recipients'][number]): string {
@@ -34,7 +32,7 @@ export const AlertCard = ({ alert }: { alert: Alert }): ReactElement => {
   const ages = { age: formatAge(alert.at, now), delivered: formatAge(alert.receivedAt, now) };
   const recipients = alert.recipients.filter(({ acknowledgedAt }) => isMine || acknowledgedAt);
   return (
-    <Card testID="alert" tone={isOpen && isEmergency(alert) ? 'danger' : 'neutral'}>
+    <Card testID="alert" tone={isOpen && isEmergency(alert.kind) ? 'danger' : 'neutral'}>
       <Text variant="heading">{alert.text}</Text>
       <Inline wrap>
         <Text variant="secondary">
@@ -43,7 +41,7 @@ export const AlertCard = ({ alert }: { alert: Alert }): ReactElement => {
         {alert.isTest && <Badge label={t('alerts.testBadge')} tone="info" />}
         {!!alert.resolved && <Badge label={t('alerts.over')} tone="good" />}
       </Inline>
-      {isEmergency(alert) && <Text selectable>{describePlace(location, now)}</Text>}
+      {isEmergency(alert.kind) && <Text selectable>{describePlace(location, now)}</Text>}
       {recipients.map((recipient) => (
         <Text key={recipient.userId}>{describeRecipient(recipient)}</Text>
       ))}

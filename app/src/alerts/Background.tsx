@@ -1,4 +1,4 @@
-import type { Alert } from '@hct/domain/alerts';
+import { isEmergency, type Alert } from '@hct/domain/alerts';
 import { noop, sortBy } from 'lodash-es';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { AppState } from 'react-native';
@@ -7,7 +7,6 @@ import { notifyNow } from '../device/notifications';
 import { formatAge } from '../i18n/format';
 import { navigate } from '../navigation/navigate';
 import { now, onServerEvent, request } from '../sync';
-import { isEmergency } from './AlertCard';
 import { refreshAlerts, useAlerts } from './queries';
 import { resumeSos, useSos } from './sos';
 import { SosProgress } from './SosProgress';
@@ -16,7 +15,7 @@ import { useCaller } from './useCaller';
 const REFRESHING_EVENTS = ['alert', 'doseMissed', 'alertAck', 'ready', 'membershipChanged'];
 
 function announce(alert: Alert): void {
-  const urgent = isEmergency(alert) && !alert.resolved;
+  const urgent = isEmergency(alert.kind) && !alert.resolved;
   const age = formatAge(alert.at, now());
   const onPress = (): void => navigate('AlertsInbox');
   toast(alert.text, { tone: urgent ? 'danger' : 'info', detail: age, sticky: urgent, onPress });
@@ -40,7 +39,7 @@ export const AlertsBackground = (): ReactElement => {
 
   useEffect(() => {
     // Emergencies come last, so that theirs is the banner that stays.
-    for (const alert of sortBy(data, isEmergency, 'at')) {
+    for (const alert of sortBy(data, ({ kind }) => isEmergency(kind), 'at')) {
       if (!alert.recipients.some(({ userId, reached }) => userId === caller.id && !reached)) continue;
       if (!announced.current.has(alert.id)) announce(alert);
       announced.current.add(alert.id);

@@ -1,6 +1,7 @@
+import { isEmergency } from '@hct/domain/alerts';
 import type { ReactElement } from 'react';
 import { useAccount } from '../auth/session';
-import { AlertCard, awaits, isEmergency } from './AlertCard';
+import { AlertCard, awaits } from './AlertCard';
 import { useAlerts } from './queries';
 
 export { SosButton } from './SosButton';
@@ -14,7 +15,7 @@ export const OpenAlertsCard = ({ ownerId }: { ownerId?: string }): ReactElement 
   const open = data.filter((alert) => awaits(alert, id) && (!ownerId || alert.ownerId === ownerId));
   return (
     <>
-      {open.filter((alert, index) => index < MOST_SHOWN || isEmergency(alert)).map((alert) => (
+      {open.filter((alert, index) => index < MOST_SHOWN || isEmergency(alert.kind)).map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}
     </>

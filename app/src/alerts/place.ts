@@ -1,20 +1,20 @@
+import type { AlertLocation } from '@hct/domain/alerts';
 import type { Instant } from '@hct/domain/time';
 import { Platform } from 'react-native';
-import type { LocationFix } from '../device/location.types';
 import { t } from '../i18n';
 import { formatAge } from '../i18n/format';
 
-export const describePlace = (fix: LocationFix | null, now: Instant): string =>
+export const describePlace = (fix: AlertLocation | null, now: Instant): string =>
   fix
-    ? t('alerts.place', {
+    ? t(fix.accuracy === null ? 'alerts.roughPlace' : 'alerts.place', {
         lat: fix.lat.toFixed(5),
         lng: fix.lng.toFixed(5),
-        accuracy: Math.round(fix.accuracy),
+        accuracy: Math.round(fix.accuracy ?? 0),
         age: formatAge(fix.at, now),
       })
     : t('alerts.noLocation');
 
-export const mapLink = ({ lat, lng }: LocationFix): string =>
+export const mapLink = ({ lat, lng }: AlertLocation): string =>
   Platform.select({
     ios: `maps:?q=${lat},${lng}`,
     android: `geo:${lat},${lng}?q=${lat},${lng}`,

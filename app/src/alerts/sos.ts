@@ -1,4 +1,4 @@
-import type { Alert } from '@hct/domain/alerts';
+import type { Alert, AlertLocation } from '@hct/domain/alerts';
 import { SECOND, type Instant } from '@hct/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop } from 'lodash-es';
@@ -6,7 +6,6 @@ import { v4 as uuid } from 'uuid';
 import { create } from 'zustand';
 import { haptic } from '../device/haptics';
 import { locate } from '../device/location';
-import type { LocationFix } from '../device/location.types';
 import { composeText } from '../device/textComposer';
 import { t } from '../i18n';
 import { now, request } from '../sync';
@@ -21,7 +20,7 @@ export type Caller = { id: string; name: string; phones: string[]; mayLocate: bo
 
 type Phase = 'countdown' | 'interrupted' | 'sending' | 'unconfirmed' | 'sent';
 type Intent = { id: string; at: Instant; phase: Phase };
-export type Attempt = Intent & { caller: Caller; secondsLeft: number; location: LocationFix | null; alert?: Alert };
+export type Attempt = Intent & { caller: Caller; secondsLeft: number; location: AlertLocation | null; alert?: Alert };
 
 export const useSos = create<{ attempt?: Attempt; isHidden: boolean }>(() => ({ isHidden: false }));
 
@@ -48,7 +47,7 @@ const post = ({ id, at, location }: Attempt): Promise<Alert> => request<Alert>('
 function begin(intent: Intent, caller: Caller): Attempt {
   const attempt = { ...intent, caller, secondsLeft: COUNTDOWN_SECONDS, location: null };
   useSos.setState({ attempt, isHidden: false });
-  const onFix = (location: LocationFix): void => {
+  const onFix = (location: AlertLocation): void => {
     update(intent.id, { location });
     const located = attemptOf(intent.id);
     if (located?.phase === 'sent') post(located).then(refreshAlerts, noop);

@@ -1,12 +1,12 @@
+import type { AlertLocation } from '@hct/domain/alerts';
 import * as Location from 'expo-location';
-import type { LocationFix } from './location.types';
 
 export const askToLocate = async (): Promise<boolean> => (await Location.requestForegroundPermissionsAsync()).granted;
 
 /** Reports the last known position at once and a fresh one when it comes. It never shows a question. */
-export async function locate(onFix: (fix: LocationFix) => void): Promise<void> {
+export async function locate(onFix: (fix: AlertLocation) => void): Promise<void> {
   const report = (position: Location.LocationObject | null): void => {
-    if (position?.coords.accuracy == null) return;
+    if (!position) return;
     const { latitude: lat, longitude: lng, accuracy } = position.coords;
     onFix({ lat, lng, accuracy, at: Math.round(position.timestamp) });
   };

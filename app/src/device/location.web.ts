@@ -1,4 +1,4 @@
-import type { LocationFix } from './location.types';
+import type { AlertLocation } from '@hct/domain/alerts';
 
 type Position = { coords: { latitude: number; longitude: number; accuracy: number }; timestamp: number };
 
@@ -11,7 +11,7 @@ const readPosition = (): Promise<Position | undefined> =>
 
 export const askToLocate = async (): Promise<boolean> => (await readPosition()) !== undefined;
 
-export async function locate(onFix: (fix: LocationFix) => void): Promise<void> {
+export async function locate(onFix: (fix: AlertLocation) => void): Promise<void> {
   const position = await readPosition();
   if (!position) return;
   const { latitude: lat, longitude: lng, accuracy } = position.coords;

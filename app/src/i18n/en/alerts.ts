@@ -31,6 +31,7 @@ export const alerts = {
   notReached: '{{name}} has not been reached yet',
   noLocation: 'Location unavailable',
   place: '{{lat}}, {{lng}} (within {{accuracy}} m, {{age}})',
+  roughPlace: '{{lat}}, {{lng}} (accuracy unknown, {{age}})',
   openMap: 'Open in maps',
   raised: 'Raised {{age}}',
   raisedLate: 'Raised {{age}}, delivered {{delivered}}',

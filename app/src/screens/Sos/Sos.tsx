@@ -1,5 +1,6 @@
+import { isEmergency } from '@hct/domain/alerts';
 import type { ReactElement } from 'react';
-import { AlertCard, isEmergency } from '../../alerts/AlertCard';
+import { AlertCard } from '../../alerts/AlertCard';
 import { useAlerts, useSafetyContacts } from '../../alerts/queries';
 import { sendTestAlert } from '../../alerts/sos';
 import { SosButton } from '../../alerts/SosButton';
@@ -20,7 +21,7 @@ export const Sos = (): ReactElement => {
   const { id } = useAccount();
   const contacts = useSafetyContacts();
   const { data = [] } = useAlerts();
-  const mine = data.filter((alert) => alert.ownerId === id && isEmergency(alert) && alert.state !== 'cancelled');
+  const mine = data.filter((alert) => alert.ownerId === id && isEmergency(alert.kind) && alert.state !== 'cancelled');
   return (
     <Screen title={t('alerts.sos')}>
       <SosButton />
