@@ -5,6 +5,7 @@ import { composeText } from '../src/device/textComposer';
 import { request } from '../src/sync';
 
 jest.mock('../src/sync', () => ({ now: () => Date.now(), request: jest.fn() }));
+jest.mock('../src/sync/http', () => ({ send: jest.requireMock('../src/sync').request }));
 jest.mock('../src/alerts/queries', () => ({ refreshAlerts: jest.fn() }));
 jest.mock('../src/device/location', () => ({ locate: () => new Promise(() => {}) }));
 jest.mock('../src/device/textComposer', () => ({ composeText: jest.fn(async () => {}) }));
@@ -18,7 +19,7 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   };
 });
 
-const caller = { id: 'ada', name: 'Ada', phones: ['+15555550100'], mayLocate: true };
+const caller = { id: 'ada', name: 'Ada', phones: ['+15555550100'], mayLocate: true, token: 'sos' };
 const server = jest.mocked(request);
 const attempt = () => useSos.getState().attempt!;
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -64,7 +65,7 @@ test('offline and with no location, it opens one text and retries under one id u
   await pass(3000);
   expect(attempt().phase).toBe('sent');
   const { id, at } = attempt();
-  expect(server.mock.calls).toEqual(Array(4).fill(['POST', '/alerts', { id, at, location: null }]));
+  expect(server.mock.calls).toEqual(Array(4).fill(['POST', '/alerts', { id, at, location: null }, 'sos']));
 });
 
 test('closed during the countdown, it asks before sending', async () => {

@@ -9,6 +9,7 @@ import { locate } from '../device/location';
 import { composeText } from '../device/textComposer';
 import { t } from '../i18n';
 import { now, request } from '../sync';
+import { send } from '../sync/http';
 import { describePlace } from './place';
 import { refreshAlerts } from './queries';
 
@@ -16,7 +17,7 @@ const COUNTDOWN_SECONDS = 5;
 const CONFIRM_WITHIN = 5 * SECOND;
 const RETRY_AFTER = 3 * SECOND;
 
-export type Caller = { id: string; name: string; phones: string[]; mayLocate: boolean };
+export type Caller = { id: string; name: string; phones: string[]; mayLocate: boolean; token?: string };
 
 type Phase = 'countdown' | 'interrupted' | 'sending' | 'unconfirmed' | 'sent';
 type Intent = { id: string; at: Instant; phase: Phase };
@@ -42,7 +43,8 @@ const remember = ({ id, at, caller }: Attempt, phase: Phase): void =>
 
 const forget = ({ caller }: Attempt): void => void AsyncStorage.removeItem(storageKey(caller)).catch(noop);
 
-const post = ({ id, at, location }: Attempt): Promise<Alert> => request<Alert>('POST', '/alerts', { id, at, location });
+// The SOS token outlives the access token, so an SOS never waits for a refresh.
+const post = ({ id, at, location, caller }: Attempt): Promise<Alert> => send<Alert>('POST', '/alerts', { id, at, location }, caller.token);
 
 function begin(intent: Intent, caller: Caller): Attempt {
   const attempt = { ...intent, caller, secondsLeft: COUNTDOWN_SECONDS, location: null };

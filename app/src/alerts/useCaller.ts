@@ -1,10 +1,10 @@
 import { compact } from 'lodash-es';
-import { useAccount } from '../auth/session';
+import { sosToken, useAccount } from '../auth/session';
 import { useSafetyContacts } from './queries';
 import type { Caller } from './sos';
 
 export function useCaller(): Caller {
   const { id, name, purposes } = useAccount();
   const phones = compact(useSafetyContacts().map(({ phone }) => phone));
-  return { id, name, phones, mayLocate: purposes.includes('location') };
+  return { id, name, phones, mayLocate: purposes.includes('location'), token: sosToken() };
 }
