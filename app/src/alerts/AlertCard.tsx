@@ -47,10 +47,18 @@ export const AlertCard = ({ alert }: { alert: Alert }): ReactElement => {
       ))}
       {isMine && isOpen && recipients.length === 0 && <Text bold>{t('alerts.nobody')}</Text>}
       {location && !isMine && (
-        <Button tone="secondary" icon="map-marker" label={t('alerts.openMap')} onPress={() => Linking.openURL(mapLink(location))} />
+        <Button
+          tone="secondary"
+          icon="map-marker"
+          label={t('alerts.openMap')}
+          onPress={() => Linking.openURL(mapLink(location))}
+        />
       )}
       {isOpen && (
-        <Button label={t(isMine ? 'alerts.imOk' : 'alerts.acknowledge')} onPress={() => answerAlert(id, isMine ? 'resolve' : 'ack')} />
+        <Button
+          label={t(isMine ? 'alerts.imOk' : 'alerts.acknowledge')}
+          onPress={() => answerAlert(id, isMine ? 'resolve' : 'ack')}
+        />
       )}
     </Card>
   );

@@ -29,7 +29,9 @@ export const SosProgress = (): ReactElement | null => {
             {attempt.secondsLeft}
           </Text>
         )}
-        {phase === 'interrupted' && <Button tone="danger" label={t('alerts.sendNow')} onPress={() => sendSos(attempt)} />}
+        {phase === 'interrupted' && (
+          <Button tone="danger" label={t('alerts.sendNow')} onPress={() => sendSos(attempt)} />
+        )}
         {phase === 'unconfirmed' && (
           <>
             <Text center>{t('alerts.keepsTrying')}</Text>
@@ -37,7 +39,11 @@ export const SosProgress = (): ReactElement | null => {
           </>
         )}
         {alert && <AlertCard alert={alert} />}
-        <Button tone={mayCancel ? 'primary' : 'secondary'} label={t(mayCancel ? 'alerts.cancel' : 'common.close')} onPress={leave} />
+        <Button
+          tone={mayCancel ? 'primary' : 'secondary'}
+          label={t(mayCancel ? 'alerts.cancel' : 'common.close')}
+          onPress={leave}
+        />
         <Text color="secondary" center>
           {t('alerts.safetyNote')}
         </Text>

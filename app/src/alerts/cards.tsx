@@ -15,9 +15,11 @@ export const OpenAlertsCard = ({ ownerId }: { ownerId?: string }): ReactElement 
   const open = data.filter((alert) => awaits(alert, id) && (!ownerId || alert.ownerId === ownerId));
   return (
     <>
-      {open.filter((alert, index) => index < MOST_SHOWN || isEmergency(alert.kind)).map((alert) => (
-        <AlertCard key={alert.id} alert={alert} />
-      ))}
+      {open
+        .filter((alert, index) => index < MOST_SHOWN || isEmergency(alert.kind))
+        .map((alert) => (
+          <AlertCard key={alert.id} alert={alert} />
+        ))}
     </>
   );
 };

@@ -44,7 +44,8 @@ const remember = ({ id, at, caller }: Attempt, phase: Phase): void =>
 const forget = ({ caller }: Attempt): void => void AsyncStorage.removeItem(storageKey(caller)).catch(noop);
 
 // The SOS token outlives the access token, so an SOS never waits for a refresh.
-const post = ({ id, at, location, caller }: Attempt): Promise<Alert> => send<Alert>('POST', '/alerts', { id, at, location }, caller.token);
+const post = ({ id, at, location, caller }: Attempt): Promise<Alert> =>
+  send<Alert>('POST', '/alerts', { id, at, location }, caller.token);
 
 function begin(intent: Intent, caller: Caller): Attempt {
   const attempt = { ...intent, caller, secondsLeft: COUNTDOWN_SECONDS, location: null };

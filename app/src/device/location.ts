@@ -12,5 +12,7 @@ export async function locate(onFix: (fix: AlertLocation) => void): Promise<void>
   };
   if (!(await Location.getForegroundPermissionsAsync()).granted) return;
   report(await Location.getLastKnownPositionAsync());
-  report(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false }));
+  report(
+    await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false }),
+  );
 }

@@ -31,10 +31,19 @@ export const Sos = (): ReactElement => {
         <Section title={t('alerts.contacts')}>
           <RowGroup>
             {contacts.map((contact) => (
-              <Row key={contact.id} icon="account" title={contact.name ?? contact.inviteContact} subtitle={contact.phone ?? undefined} />
+              <Row
+                key={contact.id}
+                icon="account"
+                title={contact.name ?? contact.inviteContact}
+                subtitle={contact.phone ?? undefined}
+              />
             ))}
           </RowGroup>
-          <Button tone="secondary" label={t('alerts.test')} onPress={() => sendTestAlert().then(() => toast(t('alerts.testSent')))} />
+          <Button
+            tone="secondary"
+            label={t('alerts.test')}
+            onPress={() => sendTestAlert().then(() => toast(t('alerts.testSent')))}
+          />
         </Section>
       )}
       {mine.length > 0 && (
