@@ -1,0 +1,1 @@
+export { Medications, TeamMedications } from './Medications';
