@@ -1,0 +1,1 @@
+export { VitalDetail } from './VitalDetail';

@@ -1,0 +1,1 @@
+export { VitalForm } from './VitalForm';

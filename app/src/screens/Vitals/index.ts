@@ -1,0 +1,1 @@
+export { Vitals } from './Vitals';
