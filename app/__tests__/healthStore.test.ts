@@ -19,12 +19,10 @@ jest.mock('@kingstinct/react-native-healthkit', () => {
     };
   return {
     isHealthDataAvailable: () => true,
-    WorkoutActivityType: { 52: 'walking' },
     queryQuantitySamplesWithAnchor: query('samples'),
     queryCategorySamplesWithAnchor: query('samples'),
     queryCorrelationSamplesWithAnchor: query('correlations'),
     queryElectrocardiogramSamplesWithAnchor: query('samples', 'ecg'),
-    queryWorkoutSamplesWithAnchor: query('workouts', 'workouts'),
   };
 });
 
@@ -42,7 +40,6 @@ function phone() {
   const state = {
     link: newLink(AT),
     batches: [] as ReturnType<typeof sampleBatchSchema.parse>[],
-    workouts: [] as object[],
     failsAt: -1,
   };
   const sync = () =>
@@ -51,7 +48,6 @@ function phone() {
         if (state.batches.length === state.failsAt) throw new Error('errors.offline');
         state.batches.push(sampleBatchSchema.parse(batch));
       },
-      keepWorkouts: async (workouts) => state.workouts.push(...workouts),
       keepLink: async (link) => (state.link = link),
       showProgress: () => undefined,
     });
@@ -77,7 +73,6 @@ it('converts each kind of sample to our units', async () => {
         voltages: [{ voltage: 0.00012 }],
       }),
     ],
-    workouts: [written('d', { workoutActivityType: 52, duration: { quantity: 1800 } })],
     HKQuantityTypeIdentifierOxygenSaturation: [written('e', { quantity: 0.97 })],
     HKQuantityTypeIdentifierAppleWalkingSteadiness: [written('f', { quantity: 0.8 }, 7 * DAY)],
   };
@@ -90,7 +85,6 @@ it('converts each kind of sample to our units', async () => {
     { type: 'spo2', value: 97 },
     { type: 'walkingSteadiness', value: 80, at: AT },
   ]);
-  expect(iPhone.workouts).toMatchObject([{ id: 'd', activity: 'walking', minutes: 30 }]);
 });
 
 it('goes on after a failure from the page that was lost, then sends only changes and deletions', async () => {

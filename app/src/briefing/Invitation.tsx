@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../components';
-import { askConsent } from '../consent';
+import { askConsent } from '../consent/askConsent';
 import { askToNotify } from '../device/notifications';
 import { t } from '../i18n';
 

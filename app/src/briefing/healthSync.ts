@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { healthStore } from '../device/healthStore';
 import { describeError } from '../i18n';
-import { api, deviceStore, removeRecord, saveRecord, useAccount } from '../sync';
+import { api, deviceStore, useAccount } from '../sync';
 import { newLink, readHealthStore, type Link, type Progress } from './readHealthStore';
 
 const LINK_KEY = 'healthStoreLink';
@@ -34,10 +34,6 @@ async function readOnce(): Promise<void> {
     if (!(await healthStore.hasAsked())) return await keepLink(undefined);
     const read = await readHealthStore(healthStore, link, {
       sendBatch: whileLinked((batch) => api.post('/samples', batch)),
-      keepWorkouts: whileLinked(async (workouts, deletedIds) => {
-        for (const { id, ...workout } of workouts) await saveRecord('workout', id, workout);
-        for (const id of deletedIds) await removeRecord('workout', id);
-      }),
       keepLink: whileLinked(keepLink),
       showProgress: (progress) => useHealthSync.setState({ progress, failure: undefined }),
     });

@@ -1,6 +1,6 @@
 import { toSampleJson, type Sample } from '@hct/domain/samples';
 import { DAY, type Instant } from '@hct/domain/time';
-import type { HealthStore, StoreSampleType, StoreType, StoreWorkout } from '../device/healthStore';
+import type { HealthStore, StoreType } from '../device/healthStore';
 
 const FIRST_IMPORT = 365 * DAY;
 
@@ -19,7 +19,6 @@ export type Progress = { type: StoreType; count: number; share: number };
 
 export type Destination = {
   sendBatch(batch: object): Promise<unknown>;
-  keepWorkouts(workouts: StoreWorkout[], deletedIds: string[]): Promise<unknown>;
   keepLink(link: Link): Promise<unknown>;
   showProgress(progress: Progress): void;
 };
@@ -34,9 +33,8 @@ export async function readHealthStore(store: HealthStore, from: Link, to: Destin
       const page = await store.read(type, link.since, anchor);
       // Whatever was deleted before the first read never reached us.
       const deletedIds = anchor ? page.deletedIds : [];
-      if (type === 'workout') await to.keepWorkouts(page.workouts, deletedIds);
-      else if (page.samples.length + deletedIds.length > 0) await to.sendBatch(batchOf(type, page.samples, deletedIds));
-      count += page.samples.length + page.workouts.length;
+      if (page.samples.length + deletedIds.length > 0) await to.sendBatch(batchOf(type, page.samples, deletedIds));
+      count += page.samples.length;
       more = page.more;
       // A refused type reads as empty. Keeping no anchor for it brings its history in once it is allowed.
       if (more) {
@@ -48,7 +46,7 @@ export async function readHealthStore(store: HealthStore, from: Link, to: Destin
   return link;
 }
 
-const batchOf = (type: StoreSampleType, samples: Sample[], sourceIds: string[]): object => ({
+const batchOf = (type: StoreType, samples: Sample[], sourceIds: string[]): object => ({
   samples: samples.map(toSampleJson),
   removed: sourceIds.length > 0 ? { type, sourceIds } : undefined,
   fromHealthStore: true,

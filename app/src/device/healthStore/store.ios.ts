@@ -11,11 +11,9 @@ import {
   queryCorrelationSamplesWithAnchor,
   queryElectrocardiogramSamplesWithAnchor,
   queryQuantitySamplesWithAnchor,
-  queryWorkoutSamplesWithAnchor,
   requestAuthorization,
   subscribeToChanges,
   UpdateFrequency,
-  WorkoutActivityType,
   type DeletedSample,
   type SampleTypeIdentifier,
 } from '@kingstinct/react-native-healthkit';
@@ -29,7 +27,7 @@ import {
   SYSTOLIC,
   type QuantityType,
 } from './convert';
-import type { HealthStore, StorePage, StoreType, StoreWorkout } from './types';
+import type { HealthStore, StorePage, StoreType } from './types';
 
 const PAGE = 2000;
 const ECG_PAGE = 10;
@@ -41,19 +39,17 @@ const IDENTIFIERS: SampleTypeIdentifier[] = [
   SYSTOLIC,
   DIASTOLIC,
   'HKElectrocardiogramType',
-  'HKWorkoutTypeIdentifier',
   ...Object.values(QUANTITIES).map(([identifier]) => identifier),
 ];
 
 type Reply = { deletedSamples: readonly DeletedSample[]; newAnchor: string };
 
 /** A sample that the server would refuse is dropped here, or it would hold up its page for good. */
-const pageOf = ({ deletedSamples, newAnchor }: Reply, samples: Sample[], workouts: StoreWorkout[] = []): StorePage => ({
+const pageOf = ({ deletedSamples, newAnchor }: Reply, samples: Sample[]): StorePage => ({
   samples: samples.filter((sample) => sampleSchema.safeParse(sample).success),
-  workouts,
   deletedIds: deletedSamples.map(({ uuid }) => uuid),
   anchor: newAnchor,
-  more: samples.length + workouts.length + deletedSamples.length > 0,
+  more: samples.length + deletedSamples.length > 0,
 });
 
 async function read(type: StoreType, since: Instant, anchor?: string): Promise<StorePage> {
@@ -74,17 +70,6 @@ async function read(type: StoreType, since: Instant, anchor?: string): Promise<S
     const reply = await queryElectrocardiogramSamplesWithAnchor({ anchor, limit: ECG_PAGE, includeVoltages: true });
     return pageOf(reply, reply.samples.map(fromEcg));
   }
-  if (type === 'workout') {
-    const reply = await queryWorkoutSamplesWithAnchor(options);
-    const workouts = reply.workouts.map(({ uuid, workoutActivityType, startDate, duration, totalEnergyBurned }) => ({
-      id: uuid,
-      activity: WorkoutActivityType[workoutActivityType] ?? 'other',
-      startedAt: startDate.getTime(),
-      minutes: duration.quantity / 60,
-      calories: totalEnergyBurned?.quantity,
-    }));
-    return pageOf(reply, [], workouts);
-  }
   const [identifier, unit] = QUANTITIES[type];
   const reply = await queryQuantitySamplesWithAnchor(identifier, { ...options, unit });
   return pageOf(
@@ -94,7 +79,7 @@ async function read(type: StoreType, since: Instant, anchor?: string): Promise<S
 }
 
 const healthKit: HealthStore = {
-  types: ['sleepStage', 'bp', 'ecg', 'workout', ...(Object.keys(QUANTITIES) as QuantityType[])],
+  types: ['sleepStage', 'bp', 'ecg', ...(Object.keys(QUANTITIES) as QuantityType[])],
   read,
   hasAsked: async () =>
     (await getRequestStatusForAuthorization({ toRead: IDENTIFIERS })) === AuthorizationRequestStatus.unnecessary,

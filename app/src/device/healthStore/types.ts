@@ -2,16 +2,12 @@ import type { Sample, SampleType } from '@hct/domain/samples';
 import type { Instant } from '@hct/domain/time';
 
 /** HealthKit holds no CPAP data. */
-export type StoreSampleType = Exclude<SampleType, 'cpapAhi' | 'cpapEvent'>;
-export type StoreType = StoreSampleType | 'workout';
+export type StoreType = Exclude<SampleType, 'cpapAhi' | 'cpapEvent'>;
 
-/** `activity` is HealthKit's name for it, such as `walking`. */
-export type StoreWorkout = { id: string; activity: string; startedAt: Instant; minutes: number; calories?: number };
 
 /** What changed after an anchor. With `more`, ask again from the new one. */
 export type StorePage = {
   samples: Sample[];
-  workouts: StoreWorkout[];
   deletedIds: string[];
   anchor: string;
   more: boolean;

@@ -39,7 +39,6 @@ export const samples = {
     ecg: 'ECG',
     cpapAhi: 'CPAP',
     cpapEvent: 'CPAP events',
-    workout: 'Workouts',
   },
   form: {
     type: 'What did you measure?',

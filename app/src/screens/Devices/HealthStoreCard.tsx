@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { connectHealthStore, disconnectHealthStore, syncHealthStore, useHealthSync } from '../../briefing/healthSync';
 import { Badge, Button, Card, confirm, IconBubble, Inline, ProgressBar, Text } from '../../components';
-import { askConsent } from '../../consent';
+import { askConsent } from '../../consent/askConsent';
 import { healthStore } from '../../device/healthStore';
 import { t } from '../../i18n';
 import { formatAmount, formatDateTime } from '../../i18n/format';
