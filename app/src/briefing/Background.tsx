@@ -2,7 +2,8 @@ import { BRIEFING_SETTINGS_ID, nextBriefingAt } from '@hct/domain/briefing';
 import { useEffect, type ReactElement } from 'react';
 import { scheduleReminders } from '../device/notifications';
 import { t } from '../i18n';
-import { useAccount, useNow, useRecord } from '../sync';
+import { useAccount } from '../auth/session';
+import { useNow, useRecord } from '../sync';
 import { useHealthStoreListener } from './healthSync';
 import { useOwnBriefing } from './useBriefing';
 

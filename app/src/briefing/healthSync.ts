@@ -3,7 +3,10 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { healthStore } from '../device/healthStore';
 import { describeError } from '../i18n';
-import { api, deviceStore, useAccount } from '../sync';
+import { useAccount, useSession } from '../auth/session';
+import { accountStore } from '../constants/storageKeys';
+import { openVault } from '../device/storage';
+import { request } from '../sync';
 import { newLink, readHealthStore, type Link, type Progress } from './readHealthStore';
 
 const LINK_KEY = 'healthStoreLink';
@@ -13,7 +16,8 @@ export const useHealthSync = create<{ link?: Link; progress?: Progress; failure?
 
 async function keepLink(link: Link | undefined): Promise<void> {
   useHealthSync.setState({ link });
-  await deviceStore.set(LINK_KEY, link);
+  const { account } = useSession.getState();
+  if (account) await openVault(accountStore(account.id)).write({ [LINK_KEY]: link });
 }
 
 let running: Promise<void> | undefined;
@@ -33,7 +37,7 @@ async function readOnce(): Promise<void> {
     // Querying before the system has asked on this phone crashes the app.
     if (!(await healthStore.hasAsked())) return await keepLink(undefined);
     const read = await readHealthStore(healthStore, link, {
-      sendBatch: whileLinked((batch) => api.post('/samples', batch)),
+      sendBatch: whileLinked((batch) => request('POST', '/samples', batch)),
       keepLink: whileLinked(keepLink),
       showProgress: (progress) => useHealthSync.setState({ progress, failure: undefined }),
     });
@@ -75,7 +79,7 @@ export function useHealthStoreListener(): void {
   const isLinked = useHealthSync(({ link }) => link !== undefined);
 
   useEffect(() => {
-    if (healthStore) void deviceStore.get<Link>(LINK_KEY).then((link) => useHealthSync.setState({ link }));
+    if (healthStore) void openVault(accountStore(id)).read().then((kept) => useHealthSync.setState({ link: kept[LINK_KEY] as Link | undefined }));
     return () => useHealthSync.setState({}, true);
   }, [id]);
 

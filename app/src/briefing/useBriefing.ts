@@ -4,7 +4,8 @@ import { medicinesOf } from '@hct/domain/doses';
 import { localDateOf, MINUTE } from '@hct/domain/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { api, useAccount, useNow, useRecord, useRecords } from '../sync';
+import { useAccount } from '../auth/session';
+import { request, useNow, useRecord, useRecords } from '../sync';
 
 export type OwnBriefing = {
   briefing?: Briefing;
@@ -46,7 +47,7 @@ export const useMemberBriefing = (ownerId: string | undefined): UseQueryResult<B
   useQuery({
     queryKey: [ownerId, 'briefing'],
     queryFn: async () =>
-      (await api.get<{ briefing?: Briefing }>('/briefing', { params: { ownerId } })).data.briefing ?? null,
+      (await request<{ briefing?: Briefing }>('GET', `/briefing?ownerId=${ownerId}`)).briefing ?? null,
     enabled: ownerId !== undefined,
     refetchInterval: 5 * MINUTE,
   });

@@ -17,6 +17,18 @@ export const consent = {
       'We read your location only when you send an alert, so that help can find you. Only the people who get your alerts see it. You can turn this off in Privacy.',
     stops: 'Your alerts will no longer say where you are.',
   },
+  insights: {
+    label: 'Morning briefing',
+    question: 'May we write you a morning briefing?',
+    notice: 'We sum up your sleep, activity, readings, medicines, meals and appointments each day, to show you what has changed. Your care team sees only the parts that you share with them. You can turn this off in Privacy.',
+    stops: 'You and your team will get no new briefings.',
+  },
+  healthStore: {
+    label: 'Apple Health',
+    question: 'May we read from Apple Health?',
+    notice: 'We copy the sleep, steps and readings that you allow, from the past year onwards, to our server for your charts and briefing. Only you and the people you choose can see them. You can turn this off in Privacy.',
+    stops: 'Nothing new will be read from Apple Health.',
+  },
   turnOff: 'Turn off',
   turnOn: 'Turn on',
   on: 'On',
