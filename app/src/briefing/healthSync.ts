@@ -79,7 +79,10 @@ export function useHealthStoreListener(): void {
   const isLinked = useHealthSync(({ link }) => link !== undefined);
 
   useEffect(() => {
-    if (healthStore) void openVault(accountStore(id)).read().then((kept) => useHealthSync.setState({ link: kept[LINK_KEY] as Link | undefined }));
+    if (healthStore)
+      void openVault(accountStore(id))
+        .read()
+        .then((kept) => useHealthSync.setState({ link: kept[LINK_KEY] as Link | undefined }));
     return () => useHealthSync.setState({}, true);
   }, [id]);
 

@@ -4,7 +4,6 @@ import type { Instant } from '@hct/domain/time';
 /** HealthKit holds no CPAP data. */
 export type StoreType = Exclude<SampleType, 'cpapAhi' | 'cpapEvent'>;
 
-
 /** What changed after an anchor. With `more`, ask again from the new one. */
 export type StorePage = {
   samples: Sample[];

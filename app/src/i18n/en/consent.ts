@@ -20,13 +20,15 @@ export const consent = {
   insights: {
     label: 'Morning briefing',
     question: 'May we write you a morning briefing?',
-    notice: 'We sum up your sleep, activity, readings, medicines, meals and appointments each day, to show you what has changed. Your care team sees only the parts that you share with them. You can turn this off in Privacy.',
+    notice:
+      'We sum up your sleep, activity, readings, medicines, meals and appointments each day, to show you what has changed. Your care team sees only the parts that you share with them. You can turn this off in Privacy.',
     stops: 'You and your team will get no new briefings.',
   },
   healthStore: {
     label: 'Apple Health',
     question: 'May we read from Apple Health?',
-    notice: 'We copy the sleep, steps and readings that you allow, from the past year onwards, to our server for your charts and briefing. Only you and the people you choose can see them. You can turn this off in Privacy.',
+    notice:
+      'We copy the sleep, steps and readings that you allow, from the past year onwards, to our server for your charts and briefing. Only you and the people you choose can see them. You can turn this off in Privacy.',
     stops: 'Nothing new will be read from Apple Health.',
   },
   turnOff: 'Turn off',
