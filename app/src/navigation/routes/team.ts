@@ -1,9 +1,16 @@
+import { CareLog } from '../../screens/CareLog';
+import { CareTeam } from '../../screens/CareTeam';
+import { InviteMember } from '../../screens/InviteMember';
+import { MemberPermissions } from '../../screens/MemberPermissions';
+import { MemberProfile } from '../../screens/MemberProfile';
+import { TeamSwitcher } from '../../screens/TeamSwitcher';
 import type { Routes } from '../types';
-import { Unbuilt } from '../Unbuilt';
 
 declare global {
   interface RouteParams {
     CareTeam: undefined;
+    InviteMember: undefined;
+    MemberPermissions: { id: string };
     TeamSwitcher: undefined;
     MemberProfile: { ownerId: string };
     CareLog: { ownerId: string };
@@ -11,8 +18,10 @@ declare global {
 }
 
 export const teamRoutes = {
-  CareTeam: { screen: Unbuilt, path: 'team' },
-  TeamSwitcher: { screen: Unbuilt, path: 'teams' },
-  MemberProfile: { screen: Unbuilt, path: 'teams/:ownerId' },
-  CareLog: { screen: Unbuilt, path: 'teams/:ownerId/log' },
+  CareTeam: { screen: CareTeam, path: 'team' },
+  InviteMember: { screen: InviteMember, path: 'team/invite' },
+  MemberPermissions: { screen: MemberPermissions, path: 'team/member/:id' },
+  TeamSwitcher: { screen: TeamSwitcher, path: 'teams' },
+  MemberProfile: { screen: MemberProfile, path: 'teams/:ownerId' },
+  CareLog: { screen: CareLog, path: 'teams/:ownerId/log' },
 } satisfies Routes;

@@ -1,0 +1,1 @@
+export { CareLog } from './CareLog';

@@ -1,0 +1,1 @@
+export { CareTeam } from './CareTeam';

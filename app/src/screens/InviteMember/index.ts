@@ -1,0 +1,1 @@
+export { InviteMember } from './InviteMember';
