@@ -5,7 +5,13 @@ import { t } from '../i18n';
 import { request, syncNow } from '../sync';
 
 /** The purposes that the app has a notice for. */
-export const ASKED_PURPOSES = ['healthData', 'location', 'insights', 'healthStore'] as const satisfies Purpose[];
+export const ASKED_PURPOSES = [
+  'healthData',
+  'location',
+  'mealPhotos',
+  'insights',
+  'healthStore',
+] as const satisfies Purpose[];
 export type AskedPurpose = (typeof ASKED_PURPOSES)[number];
 
 export async function sendConsent(purpose: AskedPurpose, granted: boolean): Promise<void> {

@@ -40,8 +40,11 @@ const isRunning = (meal: Meal): boolean =>
 export function mountMealRoutes({ api, gate }: Services, analyser: Analyser): void {
   const cleaning = inBackground<Buffer, Buffer | PhotoFault>(new URL('processes/cleaning.ts', import.meta.url));
   api.addHook('onClose', async () => cleaning.stop());
-  api.addContentTypeParser(/^(image\/|application\/octet-stream)/, { parseAs: 'buffer' }, (_, file, done) =>
-    done(null, file),
+  // axios and curl label raw bytes as a form unless told otherwise.
+  api.addContentTypeParser(
+    /^(image\/|application\/(octet-stream|x-www-form-urlencoded))/,
+    { parseAs: 'buffer' },
+    (_, file, done) => done(null, file),
   );
 
   api.get('/meal-model', { schema: { tags: ['meals'], response: { 200: modelStateSchema } } }, () => analyser.state());
@@ -88,11 +91,17 @@ export function mountMealRoutes({ api, gate }: Services, analyser: Analyser): vo
 
   api.get(
     '/meals/:id/photo',
-    { schema: { ...oneMeal, produces: ['image/jpeg'] } },
+    {
+      schema: {
+        ...oneMeal,
+        querystring: ownerQuerySchema.extend({ as: z.literal('base64').optional() }),
+        produces: ['image/jpeg'],
+      },
+    },
     async ({ bearer, params, query }, reply) => {
       const photo = await readPhoto(await gate.read(bearer, query.ownerId ?? bearer.userId), params.id);
       if (!photo) throw notFound();
-      return reply.type('image/jpeg').send(photo);
+      return query.as ? { base64: photo.toString('base64') } : reply.type('image/jpeg').send(photo);
     },
   );
 

@@ -31,6 +31,13 @@ export const consent = {
       'We copy the sleep, steps and readings that you allow, from the past year onwards, to our server for your charts and briefing. Only you and the people you choose can see them. You can turn this off in Privacy.',
     stops: 'Nothing new will be read from Apple Health.',
   },
+  mealPhotos: {
+    label: 'Analyse meal photos',
+    question: 'May we analyse your meal photos?',
+    notice:
+      'A model on our own server estimates the foods and calories in each meal photo. No photo goes to another company or trains a model. You can turn this off in Privacy.',
+    stops: 'New photos are kept but not analysed. Earlier estimates stay.',
+  },
   turnOff: 'Turn off',
   turnOn: 'Turn on',
   on: 'On',

@@ -46,7 +46,7 @@ export const ItemEditor = ({ item, suggestedIds, onChange }: Props): ReactElemen
       <Button
         tone="plainDanger"
         icon="trash-can-outline"
-        label={t('meals.food.remove', { name: item.name })}
+        label={t('meals.food.remove')}
         onPress={() => onChange(undefined)}
       />
       <FoodPicker

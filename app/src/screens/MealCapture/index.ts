@@ -1,0 +1,1 @@
+export { MealCapture } from './MealCapture';

@@ -1,0 +1,1 @@
+export { MealForm } from './MealForm';

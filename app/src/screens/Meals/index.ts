@@ -1,0 +1,1 @@
+export { Meals } from './Meals';
