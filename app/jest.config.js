@@ -20,4 +20,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${shipsUntranspiled.join('|')})`],
   // A first run transpiles React Native inside the first test.
   testTimeout: 120_000,
+  // Importing the sync layer starts timers that outlive a suite.
+  forceExit: true,
 };
