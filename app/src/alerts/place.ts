@@ -7,8 +7,9 @@ import { formatAge } from '../i18n/format';
 export const describePlace = (fix: AlertLocation | null, now: Instant): string =>
   fix
     ? t(fix.accuracy === null ? 'alerts.roughPlace' : 'alerts.place', {
-        lat: fix.lat.toFixed(5),
-        lng: fix.lng.toFixed(5),
+        latitude: fix.lat.toFixed(5),
+        // Not `lng`, which i18next takes as the language.
+        longitude: fix.lng.toFixed(5),
         accuracy: Math.round(fix.accuracy ?? 0),
         age: formatAge(fix.at, now),
       })
