@@ -32,3 +32,34 @@ test('acceptance 3: a dose for 08:00 can be taken at 07:35, and the supply goes 
   await sees(page, '9 tablets left');
   await expect.poll(async () => JSON.stringify((await rose.get('/dose-events')).body)).toContain('"action":"taken"');
 });
+
+test('acceptance 4: a dose not acted on by 09:01 is missed, and a member who receives alerts is told', async ({
+  world,
+  person,
+  open,
+}) => {
+  const [rose, dana] = [await person('Rose'), await person('Dana')];
+  await rose.addMember(dana, ['viewMeds', 'receiveAlerts']);
+  await rose.post('/medications', {
+    name: 'Lisinopril',
+    dose: '10 mg',
+    unit: 'tablet',
+    quantity: 1,
+    frequency: { type: 'daily' },
+    times: ['08:00'],
+    earlyWindowMin: 30,
+    startDate: '2027-03-01',
+    supply: 10,
+    refillAt: 2,
+    addedAt: world.now(),
+  });
+  await world.advanceTo(at('08:55'));
+  const member = await open(dana);
+  const pushed = await dana.listen();
+
+  await world.advanceTo(at('09:01'));
+  await expect.poll(() => pushed.map(({ type }) => type)).toContain('doseMissed');
+  await member.goto(`${world.server.address}/app/alerts`);
+  await sees(member, /Lisinopril/);
+  await sees(await open(rose), 'Missed · not recorded');
+});
