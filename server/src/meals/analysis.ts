@@ -74,6 +74,8 @@ export function mountAnalysis({ api, db, gate, timers, now }: Services, analyser
     gate.write('server', ownerId, async (store) => {
       const reason = await obstacleOf(store);
       await markMeal(store, id, reason ? { status: 'pending', reason } : progress);
+      // In the same transaction, so that a retry asked for meanwhile is not postponed.
+      if (!reason && progress.status === 'pending') await store.schedule(TIMER, id, store.now + MODEL_RETRY);
       return !reason;
     });
 
@@ -85,7 +87,6 @@ export function mountAnalysis({ api, db, gate, timers, now }: Services, analyser
     if (status === 'ready') {
       await advance(ownerId, id, await analyse(photo));
     } else {
-      await gate.write('server', ownerId, (store) => store.schedule(TIMER, id, store.now + MODEL_RETRY));
       wakeOnceReady().catch((err) => api.log.error({ err }, 'could not resume meal analyses'));
     }
   }
