@@ -1,6 +1,6 @@
 import { HOUR } from '@hct/domain/time';
 import notifee from 'react-native-notify-kit';
-import { scheduleReminders } from '../src/device/notifications';
+import { replaceReminders } from '../src/device/notifications';
 
 const pending = new Map();
 const hourly = (count: number, first = 1) =>
@@ -24,9 +24,9 @@ beforeEach(() => {
 });
 
 test('keeps the soonest within the 64 that iOS allows, the last asking to open the app', async () => {
-  await scheduleReminders('appointments', hourly(100));
-  await scheduleReminders('briefing', hourly(100));
-  await scheduleReminders('medicines', hourly(100).reverse());
+  await replaceReminders('appointments', hourly(100));
+  await replaceReminders('briefing', hourly(100));
+  await replaceReminders('medicines', hourly(100).reverse());
 
   expect(pending.size).toBe(64);
   expect(pending.get('medicines:1').body).toBe('Body.');
@@ -35,16 +35,16 @@ test('keeps the soonest within the 64 that iOS allows, the last asking to open t
 
 test("the newest plan replaces its own group's reminders and no others", async () => {
   await Promise.all([
-    scheduleReminders('appointments', hourly(1)),
-    scheduleReminders('medicines', hourly(5)),
-    scheduleReminders('medicines', hourly(1, 2)),
+    replaceReminders('appointments', hourly(1)),
+    replaceReminders('medicines', hourly(5)),
+    replaceReminders('medicines', hourly(1, 2)),
   ]);
 
   expect([...pending.keys()].sort()).toEqual(['appointments:1', 'medicines:2']);
 });
 
 test('leaves out what is already past', async () => {
-  await scheduleReminders('medicines', hourly(3, -1));
+  await replaceReminders('medicines', hourly(3, -1));
 
   expect([...pending.keys()]).toEqual(['medicines:1']);
 });

@@ -1,6 +1,6 @@
 import { BRIEFING_SETTINGS_ID, nextBriefingAt } from '@hct/domain/briefing';
 import { useEffect, type ReactElement } from 'react';
-import { scheduleReminders } from '../device/notifications';
+import { replaceReminders } from '../device/notifications';
 import { t } from '../i18n';
 import { useAccount } from '../auth/session';
 import { useNow, useRecord } from '../sync';
@@ -19,7 +19,7 @@ function useMorningNotification(): void {
   useEffect(() => {
     const words = { title: t('briefing.notification.title'), body: t('briefing.notification.body') };
     const mornings = isWanted ? [next, following] : [];
-    void scheduleReminders(
+    void replaceReminders(
       'briefing',
       mornings.map((at) => ({ id: String(at), at, ...words, open: ['Briefing'] })),
     );

@@ -2,7 +2,7 @@ import { dosesToday, planReminders, type Medicine } from '@hct/domain/doses';
 import { uniq } from 'lodash-es';
 import { useEffect, type ReactElement } from 'react';
 import { toast } from '../components';
-import { dismissReminder, REMINDER_SLOTS, scheduleReminders, type Reminder } from '../device/notifications';
+import { dismissReminder, REMINDER_SLOTS, replaceReminders, type Reminder } from '../device/notifications';
 import { t } from '../i18n';
 import { formatTime } from '../i18n/format';
 import { now as currentTime } from '../sync';
@@ -20,7 +20,7 @@ async function planOnDevice(medicines: Medicine[]): Promise<void> {
     body: t('doses.reminder.body'),
     open: ['Medications'],
   }));
-  await scheduleReminders('medicines', reminders);
+  await replaceReminders('medicines', reminders);
 
   const rung = dosesToday(medicines, now).filter(({ slot, scheduledAt }) => slot !== null && scheduledAt <= now);
   for (const at of uniq(rung.map(({ scheduledAt }) => scheduledAt))) {

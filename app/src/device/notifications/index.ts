@@ -19,7 +19,7 @@ function inTurn(change: () => Promise<void>): Promise<void> {
 }
 
 /** Replaces a group's reminders with the soonest of these. If some do not fit, the last one asks to open the app. */
-export const scheduleReminders = (group: ReminderGroup, reminders: readonly Reminder[]): Promise<void> =>
+export const replaceReminders = (group: ReminderGroup, reminders: readonly Reminder[]): Promise<void> =>
   inTurn(() => {
     const coming = sortBy(reminders, 'at').filter(({ at }) => at > Date.now());
     const kept = coming
